@@ -1,0 +1,41 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { type ParsedMail, simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+export interface SmtpService {
+  url: string;
+  received: (ParsedMail & { recipients: string[] })[];
+  /** Set this to refuse a recipient with an SMTP code, or to leave the client waiting. */
+  refusal: (address: string) => number | 'hang' | undefined;
+  close(): Promise<void>;
+}
+
+/** A real SMTP server on loopback that keeps what it receives. */
+export async function startSmtpService(): Promise<SmtpService> {
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onRcptTo({ address }, _session, done) {
+      const responseCode = service.refusal(address);
+      if (responseCode === 'hang') return;
+      done(responseCode ? Object.assign(new Error(`Refused ${address}`), { responseCode }) : null);
+    },
+    async onData(stream, { envelope }, done) {
+      const recipients = envelope.rcptTo.map(({ address }) => address);
+      service.received.push({ ...(await simpleParser(stream)), recipients });
+      done();
+    },
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+
+  const service: SmtpService = {
+    url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
+    received: [],
+    refusal: () => undefined,
+    close: () => new Promise((resolve) => smtp.close(resolve)),
+  };
+  return service;
+}
