@@ -1,0 +1,33 @@
+import type { Settings } from '../settings';
+import type { Database } from './database';
+import type { EmbeddedDatabase } from './embedded-folder';
+import { appliedMigrations, migrate, pendingMigrations, readMigrations } from './migrate';
+import { connectPostgres } from './postgres';
+
+/** Connects, leaving the tables as they are. */
+export async function connectDatabase(settings: Settings): Promise<Database | EmbeddedDatabase> {
+  if (settings.databaseUrl) return connectPostgres(settings.databaseUrl, settings);
+  // Loaded on demand, so that a server on Postgres never pays for the WebAssembly.
+  const { openEmbeddedFolder } = await import('./embedded-folder');
+  return openEmbeddedFolder(settings.dataDir);
+}
+
+/** Connects and brings the tables up to date. */
+export async function openDatabase(
+  settings: Settings,
+  migrations = readMigrations(),
+): Promise<Database> {
+  const database = await connectDatabase(settings);
+  try {
+    const applied = await appliedMigrations(database.db);
+    if (pendingMigrations(migrations, applied).length === 0) return database;
+    if ('keepCopy' in database && applied.length > 0) {
+      await database.keepCopy(`database-before-migration-${applied.length}`);
+    }
+    await migrate(database, migrations);
+    return database;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}

@@ -1,0 +1,44 @@
+import { defineConfig } from 'vitest/config';
+
+const postgres = 'apps/api/src/testing/setup-postgres.ts';
+const embedded = 'apps/api/src/testing/setup-embedded.ts';
+const apiTests = ['apps/api/src/**/*.test.ts'];
+
+// Time-outs only catch a hang: speed is measured in the benchmarks.
+const patience = (ms: number): { testTimeout: number; hookTimeout: number } => ({
+  testTimeout: ms,
+  hookTimeout: ms,
+});
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'unit', include: ['packages/*/src/**/*.test.ts'], ...patience(30_000) } },
+      {
+        test: {
+          name: 'api-postgres',
+          include: apiTests,
+          globalSetup: postgres,
+          ...patience(60_000),
+        },
+      },
+      {
+        test: {
+          name: 'api-embedded',
+          include: apiTests,
+          globalSetup: embedded,
+          env: { TEST_DATABASE: 'embedded' },
+          ...patience(60_000),
+        },
+      },
+      {
+        test: {
+          name: 'system',
+          include: ['tests/system/**/*.test.ts'],
+          globalSetup: postgres,
+          ...patience(180_000),
+        },
+      },
+    ],
+  },
+});
