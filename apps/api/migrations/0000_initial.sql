@@ -1,0 +1,243 @@
+CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
+CREATE TYPE "public"."role" AS ENUM('owner', 'staff', 'admin');--> statement-breakpoint
+CREATE TYPE "public"."booking_source" AS ENUM('online', 'phone', 'walk_in');--> statement-breakpoint
+CREATE TYPE "public"."booking_status" AS ENUM('scheduled', 'in_progress', 'completed', 'cancelled', 'no_show');--> statement-breakpoint
+CREATE TABLE "secrets" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "user_profiles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"verified_at" timestamp (3) with time zone,
+	"role" "role" DEFAULT 'owner' NOT NULL,
+	"unit_id" uuid,
+	"locale" text DEFAULT 'en' NOT NULL,
+	"reminders_enabled" boolean DEFAULT true NOT NULL,
+	"email_enabled" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "user_profiles_email" UNIQUE("email"),
+	CONSTRAINT "user_profiles_staff_unit" CHECK (("user_profiles"."role" = 'staff') = ("user_profiles"."unit_id" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"protocol" text NOT NULL,
+	"owner_id" uuid,
+	"guest_id" uuid,
+	"motorcycle_id" uuid,
+	"unit_id" uuid NOT NULL,
+	"service_type_id" uuid NOT NULL,
+	"source" "booking_source" NOT NULL,
+	"plate" text,
+	"model" text,
+	"service_name" text NOT NULL,
+	"duration_minutes" integer NOT NULL,
+	"timezone" text NOT NULL,
+	"mileage_km" integer NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"local_date" date NOT NULL,
+	"local_time" text NOT NULL,
+	"problem" text,
+	"contact_phone" text,
+	"status" "booking_status" DEFAULT 'scheduled' NOT NULL,
+	"cancel_reason" text,
+	"waiting_for_parts" boolean DEFAULT false NOT NULL,
+	"expected_ready_at" timestamp (3) with time zone,
+	"work_done" text,
+	"total_minor" bigint,
+	"currency" text,
+	"next_due_date" date,
+	"next_due_km" integer,
+	"idempotency_key" text,
+	"request_digest" text,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"scheduled_at" timestamp (3) with time zone NOT NULL,
+	"reminded_at" timestamp (3) with time zone,
+	"started_at" timestamp (3) with time zone,
+	"completed_at" timestamp (3) with time zone,
+	"cancelled_at" timestamp (3) with time zone,
+	"no_show_at" timestamp (3) with time zone,
+	CONSTRAINT "bookings_protocol" UNIQUE("protocol"),
+	CONSTRAINT "bookings_mileage" CHECK ("bookings"."mileage_km" between 0 and 999999),
+	CONSTRAINT "bookings_total" CHECK ("bookings"."total_minor" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "protocol_counters" (
+	"date" date PRIMARY KEY NOT NULL,
+	"last" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "unit_days" (
+	"unit_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	CONSTRAINT "unit_days_unit_id_date_pk" PRIMARY KEY("unit_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "guests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"phone" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "motorcycles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid,
+	"guest_id" uuid,
+	"model" text NOT NULL,
+	"plate" text NOT NULL,
+	"colour" text,
+	"year" integer,
+	"mileage_km" integer NOT NULL,
+	"mileage_at" timestamp (3) with time zone NOT NULL,
+	"mileage_booking_id" uuid,
+	"distance_unit" text DEFAULT 'km' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "motorcycles_plate_per_owner" UNIQUE("owner_id","plate"),
+	CONSTRAINT "motorcycles_one_keeper" CHECK (num_nonnulls("motorcycles"."owner_id", "motorcycles"."guest_id") = 1),
+	CONSTRAINT "motorcycles_plate" CHECK ("motorcycles"."plate" ~ '^[A-Z0-9-]{5,10}$'),
+	CONSTRAINT "motorcycles_year" CHECK ("motorcycles"."year" between 1950 and 9999),
+	CONSTRAINT "motorcycles_mileage" CHECK ("motorcycles"."mileage_km" between 0 and 999999)
+);
+--> statement-breakpoint
+CREATE TABLE "ratings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"owner_id" uuid,
+	"unit_id" uuid NOT NULL,
+	"stars" integer NOT NULL,
+	"comment" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ratings_one_per_booking" UNIQUE("booking_id"),
+	CONSTRAINT "ratings_stars" CHECK ("ratings"."stars" between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "booking_updates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"position" bigserial NOT NULL,
+	"kind" text NOT NULL,
+	"text" text,
+	"announced_at" timestamp (3) with time zone,
+	"by_user_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "extra_work" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"position" bigserial NOT NULL,
+	"description" text,
+	"price_minor" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"proposed_at" timestamp (3) with time zone NOT NULL,
+	"approved" boolean,
+	"answered_via" text,
+	"answered_by_user_id" uuid,
+	"answered_at" timestamp (3) with time zone,
+	CONSTRAINT "extra_work_price" CHECK ("extra_work"."price_minor" >= 0),
+	CONSTRAINT "extra_work_whole_answer" CHECK (num_nonnulls("extra_work"."approved", "extra_work"."answered_via", "extra_work"."answered_at") in (0, 3))
+);
+--> statement-breakpoint
+CREATE TABLE "status_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"position" bigserial NOT NULL,
+	"from_status" "booking_status",
+	"to_status" "booking_status" NOT NULL,
+	"by_user_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "closures" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"from_local" text NOT NULL,
+	"to_local" text NOT NULL,
+	"reason" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "closures_order" CHECK ("closures"."from_local" < "closures"."to_local")
+);
+--> statement-breakpoint
+CREATE TABLE "service_types" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"duration_minutes" integer NOT NULL,
+	"interval_km" integer,
+	"interval_months" integer,
+	"active" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "service_types_duration" CHECK ("service_types"."duration_minutes" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "units" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"address_text" text NOT NULL,
+	"city" text NOT NULL,
+	"phone" text,
+	"hours" jsonb NOT NULL,
+	"breaks" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"slot_minutes" integer NOT NULL,
+	"capacity_per_slot" integer NOT NULL,
+	"lifts" integer,
+	"timezone" text NOT NULL,
+	"currency" text,
+	"service_type_ids" uuid[],
+	"active" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "units_slot_minutes" CHECK ("units"."slot_minutes" between 5 and 1440),
+	CONSTRAINT "units_capacity" CHECK ("units"."capacity_per_slot" > 0),
+	CONSTRAINT "units_lifts" CHECK ("units"."lifts" > 0)
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_user_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_profiles" ADD CONSTRAINT "user_profiles_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_owner_id_user_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."user_profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_guest_id_guests_id_fk" FOREIGN KEY ("guest_id") REFERENCES "public"."guests"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_motorcycle_id_motorcycles_id_fk" FOREIGN KEY ("motorcycle_id") REFERENCES "public"."motorcycles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_service_type_id_service_types_id_fk" FOREIGN KEY ("service_type_id") REFERENCES "public"."service_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unit_days" ADD CONSTRAINT "unit_days_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "guests" ADD CONSTRAINT "guests_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "motorcycles" ADD CONSTRAINT "motorcycles_owner_id_user_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."user_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "motorcycles" ADD CONSTRAINT "motorcycles_guest_id_guests_id_fk" FOREIGN KEY ("guest_id") REFERENCES "public"."guests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_owner_id_user_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."user_profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ratings" ADD CONSTRAINT "ratings_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_updates" ADD CONSTRAINT "booking_updates_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_updates" ADD CONSTRAINT "booking_updates_by_user_id_user_profiles_id_fk" FOREIGN KEY ("by_user_id") REFERENCES "public"."user_profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "extra_work" ADD CONSTRAINT "extra_work_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "extra_work" ADD CONSTRAINT "extra_work_answered_by_user_id_user_profiles_id_fk" FOREIGN KEY ("answered_by_user_id") REFERENCES "public"."user_profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "status_events" ADD CONSTRAINT "status_events_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "status_events" ADD CONSTRAINT "status_events_by_user_id_user_profiles_id_fk" FOREIGN KEY ("by_user_id") REFERENCES "public"."user_profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "closures" ADD CONSTRAINT "closures_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "bookings_one_active_per_motorcycle" ON "bookings" USING btree ("motorcycle_id") WHERE "bookings"."status" in ('scheduled', 'in_progress');--> statement-breakpoint
+CREATE UNIQUE INDEX "bookings_idempotency_key" ON "bookings" USING btree ("idempotency_key") WHERE "bookings"."idempotency_key" is not null;--> statement-breakpoint
+CREATE INDEX "bookings_active_by_day" ON "bookings" USING btree ("unit_id","local_date") WHERE "bookings"."status" in ('scheduled', 'in_progress');--> statement-breakpoint
+CREATE INDEX "bookings_by_day" ON "bookings" USING btree ("unit_id","local_date");--> statement-breakpoint
+CREATE INDEX "bookings_by_owner" ON "bookings" USING btree ("owner_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_by_motorcycle" ON "bookings" USING btree ("motorcycle_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_by_guest" ON "bookings" USING btree ("guest_id") WHERE "bookings"."guest_id" is not null;--> statement-breakpoint
+CREATE INDEX "motorcycles_by_guest" ON "motorcycles" USING btree ("guest_id") WHERE "motorcycles"."guest_id" is not null;--> statement-breakpoint
+CREATE INDEX "ratings_by_unit" ON "ratings" USING btree ("unit_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "ratings_by_owner" ON "ratings" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "booking_updates_by_booking" ON "booking_updates" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "booking_updates_by_user" ON "booking_updates" USING btree ("by_user_id");--> statement-breakpoint
+CREATE INDEX "extra_work_by_booking" ON "extra_work" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "extra_work_by_user" ON "extra_work" USING btree ("answered_by_user_id");--> statement-breakpoint
+CREATE INDEX "status_events_by_booking" ON "status_events" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "status_events_by_user" ON "status_events" USING btree ("by_user_id");--> statement-breakpoint
+CREATE INDEX "closures_by_unit" ON "closures" USING btree ("unit_id","to_local");

@@ -1,0 +1,46 @@
+import { accountRoutes } from './routes/account';
+import { auditRoutes } from './routes/audit';
+import { authRoutes } from './routes/auth';
+import { bookingRoutes } from './routes/bookings';
+import { calendarRoutes } from './routes/calendar';
+import { closureRoutes } from './routes/closures';
+import { deviceRoutes } from './routes/devices';
+import { liveRoutes } from './routes/live';
+import { logbookRoutes } from './routes/logbook';
+import { metaRoutes } from './routes/meta';
+import { motorcycleRoutes } from './routes/motorcycles';
+import { noticeRoutes } from './routes/notices';
+import { ratingRoutes } from './routes/ratings';
+import { reportRoutes } from './routes/reports';
+import { schedulingRoutes } from './routes/scheduling';
+import { serviceTypeRoutes } from './routes/serviceTypes';
+import { systemRoutes } from './routes/system';
+import { unitRoutes } from './routes/units';
+import { userRoutes } from './routes/users';
+import { workshopRoutes } from './routes/workshop';
+
+export const routes = {
+  ...metaRoutes,
+  ...authRoutes,
+  ...accountRoutes,
+  ...userRoutes,
+  ...unitRoutes,
+  ...serviceTypeRoutes,
+  ...closureRoutes,
+  ...schedulingRoutes,
+  ...motorcycleRoutes,
+  ...bookingRoutes,
+  ...ratingRoutes,
+  ...workshopRoutes,
+  ...logbookRoutes,
+  ...noticeRoutes,
+  ...liveRoutes,
+  ...deviceRoutes,
+  ...calendarRoutes,
+  ...reportRoutes,
+  ...auditRoutes,
+  ...systemRoutes,
+};
+
+export type Routes = typeof routes;
+export type RouteName = keyof Routes;

@@ -1,0 +1,3 @@
+import type { rider as english } from '../en/rider';
+
+export const rider: typeof english = {};
