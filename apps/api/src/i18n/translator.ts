@@ -1,16 +1,16 @@
+import type { Locale } from '@kickstand/domain';
 import { createInstance } from 'i18next';
 
-export type Language = 'en' | 'pt-BR';
 export type Translate<Key> = (key: Key, values?: Record<string, unknown>) => string;
 
 /**
  * Gives a module its own strings in each language. English sets the keys, so a key that another
- * language lacks does not compile. A user who has chosen no language gets English.
+ * language lacks does not compile.
  */
 export function createTranslator<Key extends string>(strings: {
   en: Record<Key, string>;
   'pt-BR': Record<NoInfer<Key>, string>;
-}): (language: Language | null | undefined) => Translate<Key> {
+}): (locale: Locale) => Translate<Key> {
   const i18n = createInstance({
     resources: { en: { translation: strings.en }, 'pt-BR': { translation: strings['pt-BR'] } },
     lng: 'en',
@@ -20,6 +20,5 @@ export function createTranslator<Key extends string>(strings: {
     interpolation: { escapeValue: false },
   });
   void i18n.init();
-  return (language) => (key, values) =>
-    i18n.t(key as string, { lng: language ?? 'en', replace: values });
+  return (locale) => (key, values) => i18n.t(key as string, { lng: locale, replace: values });
 }

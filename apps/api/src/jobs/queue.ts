@@ -1,0 +1,75 @@
+import PgBoss from 'pg-boss';
+import type { Clock } from '../clock';
+import type { Database, Db } from '../db/database';
+import { execute } from '../db/execute';
+
+export const QUEUES = ['push', 'mail'] as const;
+export type QueueName = (typeof QUEUES)[number];
+
+/** A job is nothing but the id of what it concerns, so the queue holds no personal data. */
+export interface Job {
+  queue: QueueName;
+  id: string;
+  dueAt: Date;
+}
+
+export interface JobQueue {
+  /** A job that is already in its queue is left as it is. */
+  add(db: Db, jobs: Job[]): Promise<void>;
+  /** Claims due jobs. One that is not removed within a minute is offered again after `recover`. */
+  take(queue: QueueName, count: number): Promise<string[]>;
+  remove(db: Db, queue: QueueName, ids: string[]): Promise<void>;
+  /** Frees the jobs of a process that died while it held them. */
+  recover(): Promise<void>;
+}
+
+const CLAIM_SECONDS = 60;
+/** Whoever adds a job decides when to give up on it, so the queue itself never does. */
+const RECOVERY_LIMIT = 100_000;
+
+/** pg-boss without its timers, so that it also serves a process that only answers requests. */
+export async function openJobQueue(database: Database, clock: Clock): Promise<JobQueue> {
+  // pg-boss asks the database for the time; here the API's clock decides, as for every other rule.
+  const onOurClock = (text: string): string =>
+    text.replaceAll('now()', `'${clock.now().toISOString()}'::timestamptz`);
+  await install(database);
+  const boss = new PgBoss({
+    db: { executeSql: (text, values) => execute(database.db, onOurClock(text), values) },
+  });
+
+  return {
+    async add(db, jobs) {
+      if (jobs.length === 0) return;
+      const rows = jobs.map(({ queue, id, dueAt }) => ({
+        id,
+        name: queue,
+        // pg-boss takes a job only once this instant has passed.
+        startAfter: new Date(dueAt.getTime() - 1),
+        expireInSeconds: CLAIM_SECONDS,
+        retryLimit: RECOVERY_LIMIT,
+      }));
+      await boss.insert(rows, { db: preparedAs('add_jobs', db) });
+    },
+    async take(queue, batchSize) {
+      const jobs = await boss.fetch(queue, { batchSize, priority: false });
+      return jobs.map(({ id }) => id);
+    },
+    remove: (db, queue, ids) => boss.deleteJob(queue, ids, { db: preparedAs('remove_jobs', db) }),
+    recover: () => boss.expire(),
+  };
+}
+
+function preparedAs(name: string, db: Db): PgBoss.Db {
+  return { executeSql: (text, values) => db.$client.query({ name, text }, values) };
+}
+
+async function install({ db }: Database): Promise<void> {
+  const installer = new PgBoss({
+    db: { executeSql: (text, values) => execute(db, text, values) },
+    supervise: false,
+    schedule: false,
+  });
+  await installer.start();
+  // One at a time: each adds a partition to the same table.
+  for (const name of QUEUES) await installer.createQueue(name);
+}

@@ -1,0 +1,76 @@
+import type { deliveryHealthSchema } from '@kickstand/contract';
+import { DAY, MINUTE } from '@kickstand/domain';
+import { count, eq, gte, max, min, or } from 'drizzle-orm';
+import type * as v from 'valibot';
+import { type DeliveryRow, deliveries, isPending, notices } from '../../db/schema/notices';
+import type { Services } from '../../services';
+
+export type DeliveryHealth = v.InferInput<typeof deliveryHealthSchema>;
+type ChannelHealth = DeliveryHealth['push'];
+
+/** Deliveries that share a channel, a state and a failure. */
+interface Group extends Pick<DeliveryRow, 'channel' | 'state' | 'reason'> {
+  count: number;
+  lastAt: Date | null;
+}
+
+const DELAYED_AFTER = 2 * MINUTE;
+
+/** Whether notices are going out. It holds counts and error codes, never an address or a token. */
+export async function deliveryHealth(services: Services): Promise<DeliveryHealth> {
+  const { database, clock, settings } = services;
+  const now = clock.now();
+  const { channel, state, reason, updatedAt } = deliveries;
+  const [groups, oldest] = await Promise.all([
+    database.db
+      .select({ channel, state, reason, count: count(), lastAt: max(updatedAt) })
+      .from(deliveries)
+      .where(or(isPending(state), gte(updatedAt, new Date(now.getTime() - DAY))))
+      .groupBy(channel, state, reason),
+    database.db
+      .select({ channel, at: min(notices.createdAt) })
+      .from(deliveries)
+      .innerJoin(notices, eq(notices.id, deliveries.noticeId))
+      .where(isPending(state))
+      .groupBy(channel),
+  ]);
+  const of = (name: Group['channel'], live: boolean): ChannelHealth => {
+    const own = groups.filter((group) => group.channel === name);
+    const oldestWaitingAt = oldest.find((row) => row.channel === name)?.at ?? null;
+    return { gateway: live ? 'live' : 'local', ...summarise(own, oldestWaitingAt, now) };
+  };
+  return { push: of('push', settings.push === 'expo'), mail: of('mail', !!settings.smtpUrl) };
+}
+
+function summarise(
+  groups: Group[],
+  oldestWaitingAt: Date | null,
+  now: Date,
+): Omit<ChannelHealth, 'gateway'> {
+  const total = (state: Group['state']): number =>
+    groups.reduce((sum, group) => sum + (group.state === state ? group.count : 0), 0);
+  const lastSentAt = groups.find(({ state }) => state === 'sent')?.lastAt ?? null;
+  const problems = groups
+    .flatMap(({ state, reason, count, lastAt }) =>
+      reason && lastAt && state !== 'dropped'
+        ? [{ reason, count, lastAt, retrying: state === 'pending' }]
+        : [],
+    )
+    .sort((a, b) => b.lastAt.getTime() - a.lastAt.getTime());
+
+  const stateOf = (): ChannelHealth['state'] => {
+    if (problems.some(({ lastAt }) => !lastSentAt || lastAt > lastSentAt)) return 'failing';
+    const waited = now.getTime() - (oldestWaitingAt ?? now).getTime();
+    if (waited > DELAYED_AFTER) return 'delayed';
+    return lastSentAt || oldestWaitingAt ? 'ok' : 'idle';
+  };
+  return {
+    state: stateOf(),
+    waiting: total('pending'),
+    oldestWaitingAt,
+    sentLastDay: total('sent'),
+    failedLastDay: total('failed'),
+    lastSentAt,
+    problems,
+  };
+}

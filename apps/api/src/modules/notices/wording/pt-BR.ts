@@ -1,0 +1,38 @@
+import type { en } from './en';
+
+export const ptBR: typeof en = {
+  'push.title': 'Atualização do serviço',
+  when: '{{date}} às {{time}}',
+  bike: '{{model}} ({{plate}})',
+  'bike.unknown': 'moto',
+  reason: 'Motivo: {{detail}}',
+
+  'booked.headline': 'Agendamento confirmado',
+  'booked.body': 'O serviço {{service}} da sua {{bike}} está agendado para {{when}}.',
+  'in_progress.headline': 'Serviço em andamento',
+  'in_progress.body': 'O trabalho na sua {{bike}} começou.',
+  'completed.headline': 'Serviço concluído',
+  'completed.body': 'Sua {{bike}} está pronta para retirada.',
+  'cancelled.headline': 'Agendamento cancelado',
+  'cancelled.body': 'O serviço {{service}} da sua {{bike}}, de {{when}}, foi cancelado.',
+  'no_show.headline': 'Agendamento perdido',
+  'no_show.body': 'Sua {{bike}} não veio ao horário de {{when}}. Você pode agendar outro.',
+  'rescheduled.headline': 'Agendamento remarcado',
+  'rescheduled.body': 'O serviço {{service}} da sua {{bike}} passou para {{when}}.',
+  'update.headline': 'Novidade da oficina',
+  'update.body': 'Há novidades sobre a sua {{bike}}.',
+  'extra_work.headline': 'Precisamos da sua aprovação',
+  'extra_work.body': 'Aprove ou recuse um serviço extra na sua {{bike}}.',
+  'reminder.headline': 'Lembrete de agendamento',
+  'reminder.body': 'Traga sua {{bike}} {{when}} para o serviço {{service}}.',
+  'due.headline': 'Manutenção se aproximando',
+  'due.body': 'Está chegando a hora do serviço {{service}} na sua {{bike}}.',
+  'overdue.headline': 'Manutenção vencida',
+  'overdue.body': 'Já está na hora do serviço {{service}} na sua {{bike}}.',
+
+  'mail.subject': '{{headline}}: {{topic}}',
+  'mail.greeting': 'Olá, {{name}},',
+  'mail.open': 'Abrir no Kickstand: {{link}}',
+  'mail.calendar': 'Abra o arquivo anexo para atualizar seu calendário.',
+  'mail.footer': 'Você pode desativar estes e-mails no Kickstand, em Perfil.',
+};
