@@ -17,7 +17,7 @@ export * from './routes/notices';
 export * from './routes/ratings';
 export * from './routes/reports';
 export * from './routes/scheduling';
-export * from './routes/serviceTypes';
+export * from './routes/service-types';
 export * from './routes/system';
 export * from './routes/units';
 export * from './routes/users';

@@ -13,7 +13,7 @@ import { noticeRoutes } from './routes/notices';
 import { ratingRoutes } from './routes/ratings';
 import { reportRoutes } from './routes/reports';
 import { schedulingRoutes } from './routes/scheduling';
-import { serviceTypeRoutes } from './routes/serviceTypes';
+import { serviceTypeRoutes } from './routes/service-types';
 import { systemRoutes } from './routes/system';
 import { unitRoutes } from './routes/units';
 import { userRoutes } from './routes/users';

@@ -1,5 +1,5 @@
 import { MINUTE } from '../time';
-import type { DayPlan } from './dayPlan';
+import type { DayPlan } from './day-plan';
 import { peakOverlap, type Span } from './spans';
 
 export interface Work {

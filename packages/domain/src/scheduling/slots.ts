@@ -1,6 +1,6 @@
 import type { MessageCode } from '../message';
 import { HOUR } from '../time';
-import type { DayPlan, Slot } from './dayPlan';
+import type { DayPlan, Slot } from './day-plan';
 import { fitsTheDay, isLiftFree, liftUse, type Work } from './lifts';
 import { wallClock } from './zone';
 
@@ -29,10 +29,15 @@ export function bookableDates(timezone: string, now: Date): { first: string; las
   };
 }
 
-export function noticeRefusal(start: number, now: Date): SlotRefusal | undefined {
+function noticeRefusal(start: number, now: Date): SlotRefusal | undefined {
   const notice = start - now.getTime();
   if (notice <= SHORTEST_NOTICE) return 'slot_too_soon';
   return notice > LONGEST_NOTICE ? 'slot_too_far' : undefined;
+}
+
+/** False for a day off, and for one whose slots are all too soon or too far ahead. */
+export function isTakingBookings(plan: DayPlan, now: Date): boolean {
+  return plan.slots.some((slot) => noticeRefusal(slot.start, now) === undefined);
 }
 
 /** Tallies the day's jobs once, then judges any number of its slots. */

@@ -1,0 +1,24 @@
+import { Problem } from './problem';
+
+export const REQUEST_TIMEOUT_MS = 10_000;
+
+export function unavailable(): Problem {
+  return new Problem(503, 'unavailable', { retryAfterSeconds: 1 });
+}
+
+/** Gives up on `work` after `ms`, and aborts its signal so that it cannot go on to commit. */
+export function withDeadline<T>(
+  ms: number,
+  work: (deadline: AbortController) => Promise<T>,
+): Promise<T> {
+  const deadline = new AbortController();
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      deadline.abort();
+      reject(unavailable());
+    }, ms);
+    work(deadline)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
