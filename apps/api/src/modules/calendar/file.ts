@@ -6,6 +6,7 @@ import { describeVisit, placeOf, type Visit } from './visit';
 /** The UID never changes and SEQUENCE rises, so a newer file replaces the event it follows. */
 export function calendarFile(visit: Visit, locale: Locale, now: Date): MailAttachment {
   const { booking, unit } = visit;
+  const calledOff = booking.status === 'cancelled' || booking.status === 'no_show';
   const calendar = ical({
     prodId: { company: 'Kickstand', product: 'Kickstand' },
     method: ICalCalendarMethod.PUBLISH,
@@ -19,7 +20,7 @@ export function calendarFile(visit: Visit, locale: Locale, now: Date): MailAttac
     summary: booking.plate ? `${booking.serviceName} (${booking.plate})` : booking.serviceName,
     location: placeOf(unit),
     description: describeVisit(visit, locale),
-    status: booking.status === 'cancelled' ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+    status: calledOff ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
   });
   return {
     filename: `${booking.protocol}.ics`,

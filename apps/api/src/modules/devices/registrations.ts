@@ -1,27 +1,24 @@
 import type { DevicePlatform } from '@kickstand/contract';
 import { and, desc, eq, inArray, ne, or, type SQL, sql } from 'drizzle-orm';
 import type { Tx } from '../../db/database';
+import { only } from '../../db/rows';
 import { sessions } from '../../db/schema/accounts';
 import { type DeviceRow, devices } from '../../db/schema/notices';
+import type { Actor } from '../../http/context';
 import type { Services } from '../../services';
 
 const MAX_DEVICES = 20;
-
-interface SignIn {
-  userId: string;
-  sessionId: string;
-}
 
 /** A token belongs to whoever registered it last. Past the limit, the stalest device gives way. */
 export async function registerDevice(
   services: Services,
   tx: Tx,
-  { userId, sessionId }: SignIn,
+  { id: userId, sessionId }: Actor,
   { platform, pushToken }: { platform: DevicePlatform; pushToken: string },
 ): Promise<DeviceRow> {
   const endpointId = await services.push.register(pushToken);
   const fields = { userId, sessionId, platform, endpointId, updatedAt: services.clock.now() };
-  const [device] = await tx
+  const saved = await tx
     .insert(devices)
     .values({ ...fields, pushToken })
     .onConflictDoUpdate({ target: devices.pushToken, set: fields })
@@ -38,7 +35,7 @@ export async function registerDevice(
     tx,
     and(eq(devices.userId, userId), or(inArray(devices.id, surplus), standIn)),
   );
-  return device as DeviceRow;
+  return only(saved);
 }
 
 /** Lets the push stand-in reach a running app that has no token, as none has on the web. */
