@@ -29,13 +29,15 @@ export function currencyDecimals(currency: string): number {
   return THREE_DECIMALS.includes(currency) ? 3 : 2;
 }
 
+const CURRENCY_SIGN = /^([A-Z]{0,2}\p{Sc}|[A-Z]{3})|(\p{Sc}|[A-Z]{3})$/u;
+
 /**
  * Reads `1234.5`, `1,234.50` and `1.234,50` alike, in minor units; anything else is NaN.
  * A last mark with more digits after it than the currency has decimals groups thousands.
  */
 export function parseAmount(typed: string, currency: string): number {
   const decimals = currencyDecimals(currency);
-  const bare = typed.replace(/^[\p{L}\p{Sc}]{1,3}|[\p{L}\p{Sc}]{1,3}$|\s/gu, '');
+  const bare = typed.replace(/\s/g, '').replace(CURRENCY_SIGN, '');
   const split = /^(.*)([.,])(\d*)$/.exec(bare);
   const [, whole = '', mark = '', fraction = ''] =
     split && (split[3]?.length ?? 0) <= decimals ? split : ['', bare];
