@@ -39,7 +39,7 @@ test('retyping the miles on display never lowers the reading', () => {
 test('a lower reading is refused in the bike’s own unit', () => {
   const recorded = { mileageKm: 16_095, distanceUnit: 'mi' };
   expect(mileageRefusal(16_095, recorded)).toBeUndefined();
-  expect(mileageRefusal(16_094, recorded).values).toEqual({ last: 10_001, unit: 'mi' });
+  expect(mileageRefusal(16_094, recorded).values).toEqual({ last: 10_001, distanceUnit: 'mi' });
 });
 
 test('only more than 20,000 km above the last reading is surprising', () => {

@@ -47,10 +47,11 @@ export interface Odometer {
 
 export function mileageRefusal(km: number, recorded: Odometer): Message | undefined {
   if (km >= recorded.mileageKm) return undefined;
-  const unit = recorded.distanceUnit;
+  // Not named `unit`: i18next hands every value to Intl.NumberFormat, which has such an option.
+  const { distanceUnit } = recorded;
   return {
     code: 'mileage_below_last',
-    values: { last: fromKilometres(recorded.mileageKm, unit), unit },
+    values: { last: fromKilometres(recorded.mileageKm, distanceUnit), distanceUnit },
   };
 }
 

@@ -37,7 +37,8 @@ export const core = {
   unit_inactive: 'That unit is not taking bookings.',
   service_unavailable: 'That service is not available at this unit.',
   motorcycle_already_booked: 'This motorcycle already has an active booking.',
-  mileage_below_last: 'Mileage cannot be lower than last recorded ({{last, number}} {{unit}}).',
+  mileage_below_last:
+    'Mileage cannot be lower than last recorded ({{last, number}} {{distanceUnit}}).',
   idempotency_key_reused: 'That idempotency key was used for a different booking.',
   illegal_transition: 'This booking’s status does not allow that change.',
   cancel_window_closed: 'Bookings can be cancelled or moved until 2 hours before they start.',

@@ -40,7 +40,7 @@ export const core: typeof english = {
   service_unavailable: 'Esse serviço não está disponível nesta unidade.',
   motorcycle_already_booked: 'Esta moto já tem um agendamento ativo.',
   mileage_below_last:
-    'A quilometragem não pode ser menor que a última registrada ({{last, number}} {{unit}}).',
+    'A quilometragem não pode ser menor que a última registrada ({{last, number}} {{distanceUnit}}).',
   idempotency_key_reused: 'Essa chave de idempotência foi usada em outro agendamento.',
   illegal_transition: 'O status deste agendamento não permite essa mudança.',
   cancel_window_closed: 'É possível cancelar ou remarcar até 2 horas antes do início.',
