@@ -93,6 +93,57 @@ CREATE TABLE "guests" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "due_notices" (
+	"motorcycle_id" uuid NOT NULL,
+	"service_type_id" uuid NOT NULL,
+	"last_done_on" date NOT NULL,
+	CONSTRAINT "due_notices_pk" PRIMARY KEY("motorcycle_id","service_type_id","last_done_on")
+);
+--> statement-breakpoint
+CREATE TABLE "due_sweep" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"after_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "interval_overrides" (
+	"motorcycle_id" uuid NOT NULL,
+	"service_type_id" uuid NOT NULL,
+	"interval_km" integer,
+	"interval_months" integer,
+	CONSTRAINT "interval_overrides_motorcycle_id_service_type_id_pk" PRIMARY KEY("motorcycle_id","service_type_id")
+);
+--> statement-breakpoint
+CREATE TABLE "logbook_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"motorcycle_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"mileage_km" integer,
+	"description" text NOT NULL,
+	"cost_minor" bigint,
+	"currency" text,
+	"notes" text,
+	"service_type_id" uuid,
+	"imported_as" text,
+	"idempotency_key" text,
+	CONSTRAINT "logbook_entries_mileage" CHECK ("logbook_entries"."mileage_km" between 0 and 999999),
+	CONSTRAINT "logbook_entries_cost" CHECK ("logbook_entries"."cost_minor" >= 0),
+	CONSTRAINT "logbook_entries_currency" CHECK (("logbook_entries"."cost_minor" is null) = ("logbook_entries"."currency" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "odometer_readings" (
+	"motorcycle_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"mileage_km" integer NOT NULL,
+	CONSTRAINT "odometer_readings_motorcycle_id_date_pk" PRIMARY KEY("motorcycle_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "record_links" (
+	"motorcycle_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "record_links_token" UNIQUE("token")
+);
+--> statement-breakpoint
 CREATE TABLE "motorcycles" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid,
@@ -248,6 +299,14 @@ ALTER TABLE "bookings" ADD CONSTRAINT "bookings_unit_id_units_id_fk" FOREIGN KEY
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_service_type_id_service_types_id_fk" FOREIGN KEY ("service_type_id") REFERENCES "public"."service_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unit_days" ADD CONSTRAINT "unit_days_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "guests" ADD CONSTRAINT "guests_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "due_notices" ADD CONSTRAINT "due_notices_motorcycle_id_motorcycles_id_fk" FOREIGN KEY ("motorcycle_id") REFERENCES "public"."motorcycles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "due_notices" ADD CONSTRAINT "due_notices_service_type_id_service_types_id_fk" FOREIGN KEY ("service_type_id") REFERENCES "public"."service_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "interval_overrides" ADD CONSTRAINT "interval_overrides_motorcycle_id_motorcycles_id_fk" FOREIGN KEY ("motorcycle_id") REFERENCES "public"."motorcycles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "interval_overrides" ADD CONSTRAINT "interval_overrides_service_type_id_service_types_id_fk" FOREIGN KEY ("service_type_id") REFERENCES "public"."service_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "logbook_entries" ADD CONSTRAINT "logbook_entries_motorcycle_id_motorcycles_id_fk" FOREIGN KEY ("motorcycle_id") REFERENCES "public"."motorcycles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "logbook_entries" ADD CONSTRAINT "logbook_entries_service_type_id_service_types_id_fk" FOREIGN KEY ("service_type_id") REFERENCES "public"."service_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "odometer_readings" ADD CONSTRAINT "odometer_readings_motorcycle_id_motorcycles_id_fk" FOREIGN KEY ("motorcycle_id") REFERENCES "public"."motorcycles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "record_links" ADD CONSTRAINT "record_links_motorcycle_id_motorcycles_id_fk" FOREIGN KEY ("motorcycle_id") REFERENCES "public"."motorcycles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "motorcycles" ADD CONSTRAINT "motorcycles_owner_id_user_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."user_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "motorcycles" ADD CONSTRAINT "motorcycles_guest_id_guests_id_fk" FOREIGN KEY ("guest_id") REFERENCES "public"."guests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_notice_id_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."notices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -274,6 +333,8 @@ CREATE INDEX "bookings_by_day" ON "bookings" USING btree ("unit_id","local_date"
 CREATE INDEX "bookings_by_owner" ON "bookings" USING btree ("owner_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_by_motorcycle" ON "bookings" USING btree ("motorcycle_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_by_guest" ON "bookings" USING btree ("guest_id") WHERE "bookings"."guest_id" is not null;--> statement-breakpoint
+CREATE INDEX "logbook_entries_by_date" ON "logbook_entries" USING btree ("motorcycle_id","date");--> statement-breakpoint
+CREATE UNIQUE INDEX "logbook_entries_idempotency_key" ON "logbook_entries" USING btree ("motorcycle_id","idempotency_key") WHERE "logbook_entries"."idempotency_key" is not null;--> statement-breakpoint
 CREATE INDEX "motorcycles_by_guest" ON "motorcycles" USING btree ("guest_id") WHERE "motorcycles"."guest_id" is not null;--> statement-breakpoint
 CREATE INDEX "deliveries_pending" ON "deliveries" USING btree ("recipient_id") WHERE "deliveries"."state" = 'pending';--> statement-breakpoint
 CREATE INDEX "deliveries_awaiting_receipt" ON "deliveries" USING btree ("due_at") WHERE "deliveries"."receipt_id" is not null;--> statement-breakpoint

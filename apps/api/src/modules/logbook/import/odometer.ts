@@ -1,0 +1,65 @@
+import { type DistanceUnit, toKilometres } from '@kickstand/domain';
+import type { Reading } from '@kickstand/domain/logbook';
+import type { DecimalMark } from '@kickstand/domain/logbookImport';
+import { dependsOnMark, type Figure, markMakingWhole, requiredMark } from './numbers';
+import { plainWords } from './words';
+
+const UNIT_WORDS: Record<DistanceUnit, RegExp> = {
+  km: /\b(kms?|kilomet(re|er)s?|quilometros?)\b/,
+  mi: /\b(mi|miles?|milhas?)\b/,
+};
+
+export function unitNamedIn(text: string): DistanceUnit | undefined {
+  const words = plainWords(text);
+  const [km, mi] = [UNIT_WORDS.km.test(words), UNIT_WORDS.mi.test(words)];
+  if (km === mi) return undefined;
+  return km ? 'km' : 'mi';
+}
+
+/** The marks that a column of readings uses for tenths, as Drivvo's 40265.0 does. */
+export function decimalMarksUsed(column: readonly Figure[]): Set<DecimalMark | undefined> {
+  return new Set(column.filter((figure) => figure.hasFraction).map(requiredMark));
+}
+
+/**
+ * No odometer counts thousandths, so 9.135 is 9135. Undefined where other readings use that same
+ * mark for decimals: a spreadsheet may then have turned 12.300 into 12.3.
+ */
+export function odometerValue(
+  figure: Figure,
+  decimalMarks: ReadonlySet<DecimalMark | undefined>,
+): number | undefined {
+  if (!dependsOnMark(figure)) return figure.values.point ?? figure.values.comma;
+  const mark = markMakingWhole(figure);
+  return decimalMarks.has(mark === 'point' ? 'comma' : 'point') ? undefined : figure.values[mark];
+}
+
+export interface BareReading {
+  readonly date: string;
+  readonly value: number;
+}
+
+/** Whether an odometer that only goes up could have shown these values as well as `known`. */
+function fits(
+  values: readonly BareReading[],
+  unit: DistanceUnit,
+  known: readonly Reading[],
+): boolean {
+  return values.every(({ date, value }) => {
+    const km = toKilometres(value, unit);
+    return known.every(
+      (other) =>
+        other.date === date ||
+        (other.date < date ? other.mileageKm <= km + 1 : other.mileageKm >= km - 1),
+    );
+  });
+}
+
+/** True when values without a unit contradict the bike's readings in its unit but not in the other. */
+export function suggestsOtherUnit(
+  values: readonly BareReading[],
+  unit: DistanceUnit,
+  known: readonly Reading[],
+): boolean {
+  return !fits(values, unit, known) && fits(values, unit === 'km' ? 'mi' : 'km', known);
+}

@@ -1,0 +1,103 @@
+import { IMPORT_MAX_ROWS } from '@kickstand/domain/logbookImport';
+import { Problem } from '../../../http/problem';
+import { countKnownHeadings } from './columns';
+import { isDate, readDate } from './dates';
+import { type Row, splitRows } from './rows';
+import { plainWords } from './words';
+
+export interface Table {
+  /** One per column; empty where the file has none. */
+  readonly headings: readonly string[];
+  readonly headingsLine: number;
+  readonly rows: readonly Row[];
+  /** What stands above the headings. */
+  readonly titles: readonly Row[];
+  /** Drivvo's other sections, such as Refuelling. */
+  readonly sectionsLeftOut: readonly string[];
+}
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADINGS_WITHIN_ROWS = 30;
+/** Leaves room for notes of several lines, and for the refuellings in a Drivvo file. */
+const MAX_LINES = 5 * IMPORT_MAX_ROWS;
+const SERVICE_SECTION = /^servi(ces?|cos?|cios?)$/;
+
+const holdsDate = (row: Row): boolean =>
+  row.cells.some((cell) => /\D/.test(cell) && isDate(readDate(cell, 2100)));
+
+/** The index of the row of headings, or -1 in a file that starts with its entries. */
+function findHeadings(rows: readonly Row[]): number {
+  const top = rows.slice(0, HEADINGS_WITHIN_ROWS);
+  const known = top.map((row) => (holdsDate(row) ? 0 : countKnownHeadings(row.cells)));
+  const most = Math.max(...known);
+  if (most >= 2) return known.indexOf(most);
+  const widest = Math.max(...top.map((row) => row.cells.length));
+  const first = top.findIndex(
+    (row) => row.cells.length >= Math.min(widest, Math.max(2, widest - 1)),
+  );
+  return top[first] && holdsDate(top[first]) ? -1 : first;
+}
+
+/** Known headings count most; then how many rows are as wide as the one that heads them. */
+function fitOf(delimiter: string, text: string): number {
+  const lines = text.split('\n', 10 * HEADINGS_WITHIN_ROWS).filter((line) => /[^\s,;|]/.test(line));
+  const rows = lines
+    .slice(0, HEADINGS_WITHIN_ROWS)
+    .map((line) => ({ line: 0, cells: line.replaceAll('"', '').split(delimiter, 200) }));
+  const head = rows[Math.max(0, findHeadings(rows))]?.cells ?? [];
+  if (head.length < 2) return 0;
+  const alike = rows.filter((row) => row.cells.length === head.length).length;
+  return countKnownHeadings(head) * 10_000 + alike * 200 + head.length;
+}
+
+function findDelimiter(text: string): string {
+  const fits = DELIMITERS.map((delimiter) => fitOf(delimiter, text));
+  return DELIMITERS[fits.indexOf(Math.max(...fits))] ?? ',';
+}
+
+function sectionName({ cells }: Row): string | undefined {
+  return cells.length === 1 ? /^#+\s*(\p{L}{1,30})$/u.exec(cells[0] ?? '')?.[1] : undefined;
+}
+
+/** A Drivvo file holds several tables, each under a line such as `##Service`. */
+function serviceSection(rows: readonly Row[]): { rows: readonly Row[]; leftOut: string[] } {
+  const names = rows.map(sectionName);
+  const start = names.findIndex((name) => name && SERVICE_SECTION.test(plainWords(name)));
+  if (start < 0) {
+    if (rows[0]?.cells[0]?.startsWith('##') && names[0])
+      throw new Problem(400, 'import_no_services');
+    return { rows, leftOut: [] };
+  }
+  const end = names.findIndex((name, index) => name && index > start);
+  return {
+    rows: rows.slice(start + 1, end < 0 ? undefined : end),
+    leftOut: names
+      .filter((name, index): name is string => Boolean(name) && index !== start)
+      .slice(0, 10),
+  };
+}
+
+/** Finds the table of entries in a file's text, whatever surrounds it. */
+export function readTable(fileText: string): Table {
+  if (fileText.includes('\0')) throw new Problem(400, 'import_not_csv');
+  // Lines of nothing but delimiters are emptied, as spreadsheets save them by the thousand.
+  const text = fileText.replace(/\r\n?/g, '\n').replace(/^[,;\t| ]+$/gm, '');
+  const all = splitRows(text, { delimiter: findDelimiter(text), limit: MAX_LINES });
+  if (all.length >= MAX_LINES)
+    throw new Problem(413, 'import_too_long', { values: { max: IMPORT_MAX_ROWS } });
+
+  const section = serviceSection(all);
+  const headingsAt = findHeadings(section.rows);
+  const rows = section.rows.slice(headingsAt + 1);
+  if (rows.length === 0) throw new Problem(400, 'import_empty');
+  if (rows.length > IMPORT_MAX_ROWS)
+    throw new Problem(413, 'import_too_long', { values: { max: IMPORT_MAX_ROWS } });
+  const width = rows.reduce((widest, row) => Math.max(widest, row.cells.length), 0);
+  return {
+    headings: section.rows[headingsAt]?.cells ?? Array<string>(width).fill(''),
+    headingsLine: section.rows[headingsAt]?.line ?? 1,
+    rows,
+    titles: section.rows.slice(0, Math.max(0, headingsAt)),
+    sectionsLeftOut: section.leftOut,
+  };
+}
