@@ -1,0 +1,3 @@
+export type AccountsTabs = { Profile: undefined };
+
+export type AccountsScreens = { SignIn: undefined };

@@ -1,0 +1,3 @@
+export type AdminTabs = { Units: undefined };
+
+export type AdminScreens = { Closures: { unitId: string } };

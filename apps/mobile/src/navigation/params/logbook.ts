@@ -1,0 +1,1 @@
+export type LogbookScreens = { Logbook: { motorcycleId: string } };

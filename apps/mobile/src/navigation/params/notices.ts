@@ -1,0 +1,1 @@
+export type NoticesTabs = { Inbox: undefined };

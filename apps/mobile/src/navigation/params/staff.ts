@@ -1,0 +1,3 @@
+export type StaffTabs = { Agenda: { date?: string } | undefined };
+
+export type StaffScreens = { StaffBooking: { id: string } };

@@ -1,0 +1,3 @@
+export const apiOrigin: string = location.origin;
+
+export const linkPrefixes: string[] = [];

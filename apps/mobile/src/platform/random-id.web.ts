@@ -1,0 +1,5 @@
+// Not `randomUUID`, which a trial on a local network, without HTTPS, lacks.
+export function randomId(): string {
+  const bytes = crypto.getRandomValues(new Uint8Array(16));
+  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}

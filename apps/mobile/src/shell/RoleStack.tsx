@@ -1,0 +1,72 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { widths } from '../ui/theme';
+import { LazyScreen } from './Lazy';
+import { stackHeader, tabHeader } from './navigation-look';
+import type { Plan } from './plan';
+import { BottomBar } from './TabBar';
+import { useShellStrings } from './use-shell-strings';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+interface RoleStackProps {
+  plan: Plan;
+  hasSideBar: boolean;
+}
+
+/** Whether the content stands in a centred column, so that its title should too. */
+function useCentredTitles(hasSideBar: boolean): boolean {
+  return useWindowDimensions().width > widths.readable && !hasSideBar;
+}
+
+/** The role's tabs, with its other screens stacked above them. */
+export function RoleStack({ plan, hasSideBar }: RoleStackProps): ReactElement {
+  const t = useShellStrings();
+  const headerTitleAlign = useCentredTitles(hasSideBar) ? 'center' : undefined;
+  return (
+    <Stack.Navigator
+      initialRouteName={plan.root}
+      screenOptions={{ ...stackHeader, headerTitleAlign }}
+    >
+      {plan.root === 'Home' && (
+        <Stack.Screen name="Home" options={{ headerShown: false, title: t('back') }}>
+          {() => <HomeTabs plan={plan} hasSideBar={hasSideBar} />}
+        </Stack.Screen>
+      )}
+      {plan.screens.map(({ name, title, header, load }) => (
+        <Stack.Screen key={name} name={name} options={{ title: title(t), headerShown: !header }}>
+          {({ route }) => <LazyScreen load={load} params={route.params} />}
+        </Stack.Screen>
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+function HomeTabs({ plan, hasSideBar }: RoleStackProps): ReactElement {
+  const t = useShellStrings();
+  const headerTitleAlign = useCentredTitles(hasSideBar) ? 'center' : 'left';
+  return (
+    <Tabs.Navigator
+      backBehavior="history"
+      screenOptions={{ ...tabHeader, headerTitleAlign }}
+      tabBar={({ state, navigation }) =>
+        !hasSideBar && (
+          <BottomBar
+            tabs={plan.tabs}
+            current={state.routeNames[state.index]}
+            onSelect={(name) => navigation.navigate(name)}
+          />
+        )
+      }
+    >
+      {plan.tabs.map(({ name, title, load }) => (
+        <Tabs.Screen key={name} name={name} options={{ title: title(t) }}>
+          {({ route }) => <LazyScreen load={load} params={route.params} />}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,75 @@
+import { useAtomValue } from 'jotai';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { type ReactElement, useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { type Notice, toast, toastAtom } from '../platform/toast';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { makeStyles, radius, space, TARGET, widths } from './theme';
+
+const looks = {
+  success: { glyph: CircleCheck, ink: 'success' },
+  error: { glyph: CircleAlert, ink: 'danger' },
+  info: { glyph: Info, ink: 'info' },
+} as const;
+
+const config: ToastConfig = {
+  notice: ({ isVisible, props }) => isVisible && <ToastCard {...(props as Notice)} />,
+};
+
+/** Shows the current toast, which outlives this view: "Saved" stays up after its sheet closes. */
+export function Toasts(): ReactElement {
+  const notice = useAtomValue(toastAtom);
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    if (notice) Toast.show({ type: 'notice', props: notice, autoHide: false, swipeable: false });
+    else Toast.hide();
+  }, [notice]);
+  return <Toast config={config} topOffset={top + 64} />;
+}
+
+function ToastCard({ kind, message, action }: Notice): ReactElement {
+  const styles = useStyles();
+  const act = (): void => {
+    toast.dismiss();
+    action?.run();
+  };
+  return (
+    <View role={kind === 'error' ? 'alert' : 'status'} style={styles.card}>
+      <Icon {...looks[kind]} />
+      <Text preset="label" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={act} style={styles.action}>
+          <Text preset="label" ink="accent">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colours) => ({
+  card: {
+    width: '92%',
+    maxWidth: widths.narrow,
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    backgroundColor: colours.surface,
+    borderColor: colours.outline,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
+  message: { flex: 1, paddingVertical: space.md },
+  action: { minHeight: TARGET, minWidth: TARGET, alignItems: 'center', justifyContent: 'center' },
+}));

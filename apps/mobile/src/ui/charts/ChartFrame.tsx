@@ -1,0 +1,79 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+import { Inline, Stack } from '../Stack';
+import { Text } from '../Text';
+import { space, useColours } from '../theme';
+
+export interface ChartProps<Point> {
+  /** What the chart shows. Screen readers hear it, followed by the values. */
+  title: string;
+  points: readonly Point[];
+  formatValue: (value: number) => string;
+}
+
+export interface ChartPoint {
+  label: string;
+  value: number;
+}
+
+export interface Plot {
+  width: number;
+  y(value: number): number;
+}
+
+interface ChartFrameProps extends ChartProps<ChartPoint> {
+  range: readonly [low: number, high: number];
+  children: (plot: Plot) => ReactNode;
+}
+
+const HEIGHT = 148;
+const INSET = 9;
+const MOST_SPOKEN = 40;
+
+/** The axes, grid lines and spoken text around a chart's marks. */
+export function ChartFrame(props: ChartFrameProps): ReactElement {
+  const { title, points, formatValue, range, children } = props;
+  const { hairline } = useColours();
+  const [width, setWidth] = useState(0);
+  const [low, high] = range;
+  const y = (value: number): number =>
+    INSET + (HEIGHT - 2 * INSET) * (1 - (value - low) / (high - low || 1));
+  const stride = Math.ceil(points.length / MOST_SPOKEN);
+  const spoken = points
+    .filter((_, index) => (points.length - 1 - index) % stride === 0)
+    .map(({ label, value }) => `${label}: ${formatValue(value)}`);
+  return (
+    <View accessible role="img" aria-label={`${title}. ${spoken.join('; ')}`}>
+      <Inline align="flex-start">
+        <Stack align="flex-end" justify="space-between" style={{ height: HEIGHT }}>
+          <AxisLabel text={high > low ? formatValue(high) : ''} />
+          <AxisLabel text={formatValue(low)} />
+        </Stack>
+        <View
+          style={{ flex: 1, gap: space.xs }}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        >
+          <Svg width="100%" height={HEIGHT}>
+            {[INSET, HEIGHT / 2, HEIGHT - INSET].map((level) => (
+              <Line key={level} x1={0} x2={width} y1={level} y2={level} stroke={hairline} />
+            ))}
+            {width > 0 && children({ width, y })}
+          </Svg>
+          <Inline justify={points.length > 1 ? 'space-between' : 'center'}>
+            <AxisLabel text={points[0]?.label} />
+            {points.length > 1 && <AxisLabel text={points.at(-1)?.label} />}
+          </Inline>
+        </View>
+      </Inline>
+    </View>
+  );
+}
+
+function AxisLabel({ text }: { text: string | undefined }): ReactElement {
+  return (
+    <Text figures preset="caption" ink="muted">
+      {text}
+    </Text>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { Rect } from 'react-native-svg';
+import { useColours } from '../theme';
+import { ChartFrame, type ChartPoint, type ChartProps } from './ChartFrame';
+
+const WIDEST_COLUMN = 40;
+
+/** Upright bars for a series in time. */
+export function ColumnChart(props: ChartProps<ChartPoint>): ReactElement {
+  const { accent } = useColours();
+  const { points } = props;
+  return (
+    <ChartFrame {...props} range={[0, Math.max(0, ...points.map(({ value }) => value))]}>
+      {({ width, y }) => {
+        const band = width / points.length;
+        const thickness = Math.min(WIDEST_COLUMN, band * 0.7);
+        return points.map(({ label, value }, index) => (
+          <Rect
+            key={label}
+            x={band * (index + 0.5) - thickness / 2}
+            y={y(value)}
+            width={thickness}
+            height={y(0) - y(value)}
+            rx={2}
+            fill={accent}
+          />
+        ));
+      }}
+    </ChartFrame>
+  );
+}

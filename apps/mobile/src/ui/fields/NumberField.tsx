@@ -1,0 +1,64 @@
+import {
+  amountAsDecimal,
+  type DistanceUnit,
+  fromKilometres,
+  parseAmount,
+  parseMileage,
+  readingInKm,
+} from '@kickstand/domain';
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useFormat } from '../../i18n/use-format';
+import type { FieldProps } from './field';
+import type { InputOptions } from './Input';
+import { ParsedField } from './ParsedField';
+
+type NumberFieldProps<Values extends FieldValues> = FieldProps<Values> & InputOptions;
+
+function orAsTyped(parse: (typed: string) => number): (typed: string) => number | string {
+  return (typed) => {
+    const number = parse(typed);
+    return Number.isFinite(number) ? number : typed;
+  };
+}
+
+/** A whole number, such as a year or a count of minutes. */
+export function NumberField<Values extends FieldValues>(
+  props: NumberFieldProps<Values> & { end?: string },
+): ReactElement {
+  return <ParsedField inputMode="numeric" {...props} parse={orAsTyped(parseMileage)} />;
+}
+
+/** Typed and shown in `unit`; the form holds kilometres. */
+export function MileageField<Values extends FieldValues>({
+  unit = 'km',
+  recordedKm,
+  ...props
+}: NumberFieldProps<Values> & { unit?: DistanceUnit; recordedKm?: number }): ReactElement {
+  return (
+    <ParsedField
+      inputMode="numeric"
+      {...props}
+      end={unit}
+      parse={orAsTyped((typed) => readingInKm(parseMileage(typed), unit, recordedKm))}
+      show={(km) => String(fromKilometres(km, unit))}
+    />
+  );
+}
+
+/** The form holds minor units. */
+export function MoneyField<Values extends FieldValues>({
+  currency,
+  ...props
+}: NumberFieldProps<Values> & { currency: string }): ReactElement {
+  const decimalMark = useFormat().number(0.5, 1).charAt(1);
+  return (
+    <ParsedField
+      inputMode="decimal"
+      {...props}
+      end={currency}
+      parse={orAsTyped((typed) => parseAmount(typed, currency))}
+      show={(minor) => amountAsDecimal(minor, currency).replace('.', decimalMark)}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { type Colours, dark, light } from './colours';
+
+export type { Colours, Tone } from './colours';
+export { monospace, type, weights } from './type';
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const radius = { control: 6, card: 10 } as const;
+export const widths = { narrow: 440, readable: 680, wide: 1120, full: undefined } as const;
+/** The least height and width of anything that can be tapped. */
+export const TARGET = 48;
+
+const COUNTER_WIDTH = 900;
+
+export type Space = keyof typeof space;
+
+export function useColours(): Colours {
+  return useColorScheme() === 'dark' ? dark : light;
+}
+
+/** Whether there is room for a side bar and a list beside its detail. */
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= COUNTER_WIDTH;
+}
+
+/** Builds a style sheet for light and one for dark, and returns the hook that picks between them. */
+export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colours: Colours) => Styles,
+): () => Styles {
+  const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) };
+  // biome-ignore lint/correctness/noComponentHookFactories: only ever called at module level
+  return function useStyles() {
+    return useColorScheme() === 'dark' ? sheets.dark : sheets.light;
+  };
+}

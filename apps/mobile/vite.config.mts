@@ -1,0 +1,24 @@
+import { defineConfig } from 'vite';
+
+// The web build. Metro makes the phone bundles; for the web it neither drops unused code nor keeps
+// what two lazy screens share out of the first download.
+export default defineConfig({
+  root: 'web',
+  define: { __DEV__: 'false', global: 'globalThis' },
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'],
+  },
+  build: {
+    outDir: '../dist',
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 1200,
+    rolldownOptions: {
+      // React Native libraries ship JSX in .js files.
+      moduleTypes: { '.js': 'jsx' },
+      checks: { moduleLevelDirective: false },
+      output: { codeSplitting: { groups: [{ name: 'app', tags: ['$initial'] }] } },
+    },
+  },
+});
