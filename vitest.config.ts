@@ -3,6 +3,10 @@ import { defineConfig } from 'vitest/config';
 const postgres = 'apps/api/src/testing/setup-postgres.ts';
 const embedded = 'apps/api/src/testing/setup-embedded.ts';
 const apiTests = ['apps/api/src/**/*.test.ts'];
+const wholeSystem = {
+  globalSetup: ['tests/support/setup-build.ts', postgres, embedded],
+  setupFiles: 'tests/support/setup-cleanup.ts',
+};
 
 // Time-outs only catch a hang: speed is measured in the benchmarks.
 const patience = (ms: number): { testTimeout: number; hookTimeout: number } => ({
@@ -35,8 +39,16 @@ export default defineConfig({
         test: {
           name: 'system',
           include: ['tests/system/**/*.test.ts'],
-          globalSetup: postgres,
+          ...wholeSystem,
           ...patience(180_000),
+        },
+      },
+      {
+        test: {
+          name: 'soak',
+          include: ['tests/soak/**/*.test.ts'],
+          ...wholeSystem,
+          ...patience(1_200_000),
         },
       },
     ],

@@ -5,6 +5,8 @@ import { tryLock } from 'fs-native-extensions';
 import { safeMessage } from '../log';
 import { OperatorError } from '../operator-error';
 
+export const embeddedFolder = (dataDir: string): string => join(dataDir, 'database');
+
 export class DataFolderInUse extends OperatorError {
   constructor(dataDir: string) {
     super(`Another Kickstand process is using ${dataDir}. Stop it, or set another DATA_DIR.`);

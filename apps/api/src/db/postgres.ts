@@ -3,18 +3,20 @@ import { safeMessage } from '../log';
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
 import { STATEMENT_TIMEOUT_MS } from './connection';
-import type { Database } from './database';
+import type { Database, Db } from './database';
+import { execute } from './execute';
 import { listenToPostgres } from './listen';
 import { openPool } from './pool';
 
 type PostgresSettings = Partial<Pick<Settings, 'databaseListenUrl' | 'databasePoolSize'>>;
 
 const OLDEST_VERSION = 15;
+const APPLICATION_NAME = 'kickstand';
 
 function clientConfig(url: string): pg.ClientConfig {
   return {
     connectionString: url,
-    application_name: 'kickstand',
+    application_name: APPLICATION_NAME,
     connectionTimeoutMillis: STATEMENT_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: 30_000,
@@ -23,7 +25,11 @@ function clientConfig(url: string): pg.ClientConfig {
 
 /** A pooler greets its clients with a process id of its own making, not the server's. */
 async function inspectServer(url: string): Promise<{ version: number; behindPooler: boolean }> {
-  const client = new pg.Client({ ...clientConfig(url), query_timeout: STATEMENT_TIMEOUT_MS });
+  const client = new pg.Client({
+    ...clientConfig(url),
+    application_name: `${APPLICATION_NAME} probe`,
+    query_timeout: STATEMENT_TIMEOUT_MS,
+  });
   client.on('error', () => {});
   try {
     await client.connect();
@@ -69,4 +75,15 @@ export async function connectPostgres(
       return async () => {};
     },
   };
+}
+
+/** Whether a connection other than the asking one belongs to Kickstand. */
+export async function hasOtherKickstands(db: Db): Promise<boolean> {
+  const { rowCount } = await execute(
+    db,
+    `SELECT FROM pg_stat_activity
+     WHERE datname = current_database() AND application_name = $1 AND pid <> pg_backend_pid()`,
+    [APPLICATION_NAME],
+  );
+  return rowCount > 0;
 }

@@ -3,7 +3,7 @@ import { PGlite } from '@electric-sql/pglite';
 import { extensions } from '../db/durable-pglite';
 import { connectEmbedded } from '../db/embedded';
 import { migrate } from '../db/migrate';
-import { dropAllSchemas } from '../db/schemas';
+import { dropProductSchemas } from '../db/schemas';
 import type { TestDatabase } from './database';
 import { emptyDump } from './setup-embedded';
 
@@ -15,7 +15,7 @@ export async function createEmbeddedTestDatabase(): Promise<TestDatabase> {
     spare.pop() ??
     (await PGlite.create({ extensions, loadDataDir: new Blob([await readFile(emptyDump)]) }));
   const database = connectEmbedded(pglite);
-  await dropAllSchemas(database.db);
+  await dropProductSchemas(database.db);
   await migrate(database);
   return {
     database,

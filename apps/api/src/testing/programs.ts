@@ -30,8 +30,8 @@ export function findChromium(): string | undefined {
   return (
     process.env.CHROMIUM ??
     findProgram(
-      ['chromium', 'chromium-browser', 'google-chrome', 'Chromium'],
-      ['/Applications/Chromium.app/Contents/MacOS'],
+      ['chromium', 'chromium-browser', 'google-chrome', 'Google Chrome'],
+      ['/Applications/Google Chrome.app/Contents/MacOS'],
     )
   );
 }

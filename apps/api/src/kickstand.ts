@@ -1,0 +1,57 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+import manifest from '../../../package.json' with { type: 'json' };
+import { backUp } from './cli/backup';
+import { restore } from './cli/restore';
+import { serve } from './cli/serve';
+import { createLog } from './log';
+import { OperatorError } from './operator-error';
+import { readSettings, type Settings } from './settings';
+
+const HELP_FOOTER = `
+Settings come from the environment. The main ones:
+  PORT, HOST     where to listen (3000, 127.0.0.1)
+  DATA_DIR       the embedded database and local mail (./data)
+  DATABASE_URL   a Postgres server to use instead of the embedded database
+  PUBLIC_URL     the address that people open; needs SMTP_URL
+docs/settings.md lists them all.`;
+
+const settings = (): Settings => readSettings(process.env);
+
+program
+  .name('kickstand')
+  .description(manifest.description)
+  .version(manifest.version)
+  .addHelpText('after', HELP_FOOTER)
+  .argument('[command]')
+  .usage('[command]')
+  .action((unknown?: string) => {
+    if (unknown) throw new OperatorError(`There is no command "${unknown}". See kickstand --help.`);
+    return serve(settings());
+  });
+
+program
+  .command('serve')
+  .description('migrate, then serve the web app and the API (the default)')
+  .action(() => serve(settings()));
+
+program
+  .command('backup')
+  .description('write all data to one file, also while the server runs')
+  .argument('[file]', 'a file that does not exist yet (default: kickstand-<time>.backup)')
+  .action((file?: string) => backUp(settings(), file));
+
+program
+  .command('restore')
+  .description('load a backup into either kind of database; stop the server first')
+  .argument('<file>')
+  .option('--replace', 'discard the data that the database holds now')
+  .action((file: string, options: { replace?: boolean }) => restore(settings(), file, options));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (error instanceof OperatorError) console.error(error.message);
+  else createLog({ logLevel: 'error' }, process.stderr).fatal({ err: error }, 'unexpected failure');
+  process.exit(1);
+}

@@ -1,0 +1,30 @@
+import { buildAll } from './lib/build';
+import { runChecks, vitest } from './lib/checks';
+import { ensureSystemPackages } from './lib/system-packages';
+
+let building: Promise<void> | undefined;
+const built = (): Promise<void> => (building ??= buildAll());
+const inApp = (script: string): string => `npm run -w @kickstand/mobile ${script}`;
+
+await ensureSystemPackages();
+// Two lanes, the longest check first: browsers and servers wait a lot, and the rest fills the gaps.
+await runChecks(
+  [
+    {
+      name: 'browser',
+      command: 'PLAYWRIGHT_JSON_OUTPUT_FILE="$REPORT" playwright test --reporter=list,json',
+      after: built,
+    },
+    { name: 'lint', command: 'biome ci --error-on-warnings' },
+    { name: 'imports', command: 'depcruise apps/api/src apps/mobile/src packages' },
+    { name: 'types', command: 'tsc' },
+    { name: 'app-types', command: inApp('typecheck') },
+    { name: 'unit', command: vitest('--project unit') },
+    { name: 'api-postgres', command: vitest('--project api-postgres') },
+    { name: 'api-embedded', command: vitest('--project api-embedded') },
+    { name: 'system', command: vitest('--project system'), after: built },
+    { name: 'app', command: inApp('test -- --json --outputFile="$REPORT"') },
+    { name: 'phone-bundles', command: inApp('export:native') },
+  ],
+  2,
+);
