@@ -86,7 +86,7 @@ export function createLiveHub(database: Database, log: Log, enabled = true): Liv
     async close() {
       open = false;
       setListening(false);
-      const stop = await started;
+      const stop = await started?.catch(() => undefined);
       clearInterval(heartbeat);
       await stop?.();
     },
