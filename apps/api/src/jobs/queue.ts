@@ -2,6 +2,7 @@ import PgBoss from 'pg-boss';
 import type { Clock } from '../clock';
 import type { Database, Db } from '../db/database';
 import { execute } from '../db/execute';
+import { lockSchema } from '../db/migrate';
 
 export const QUEUES = ['push', 'mail'] as const;
 export type QueueName = (typeof QUEUES)[number];
@@ -63,13 +64,19 @@ function preparedAs(name: string, db: Db): PgBoss.Db {
   return { executeSql: (text, values) => db.$client.query({ name, text }, values) };
 }
 
-async function install({ db }: Database): Promise<void> {
-  const installer = new PgBoss({
-    db: { executeSql: (text, values) => execute(db, text, values) },
-    supervise: false,
-    schedule: false,
+async function install(database: Database): Promise<void> {
+  const bossOn = (db: Db): PgBoss =>
+    new PgBoss({
+      db: { executeSql: (text, values) => execute(db, text, values) },
+      supervise: false,
+      schedule: false,
+    });
+  const boss = await bossOn(database.db).start();
+  const existing = (await boss.getQueues()).map(({ name }) => name);
+  if (QUEUES.every((name) => existing.includes(name))) return;
+  // A queue is a table partition, and two processes that attach one at the same time deadlock.
+  await database.longTransaction(async (tx) => {
+    await lockSchema(tx);
+    for (const name of QUEUES) await bossOn(tx).createQueue(name);
   });
-  await installer.start();
-  // One at a time: each adds a partition to the same table.
-  for (const name of QUEUES) await installer.createQueue(name);
 }

@@ -1,4 +1,5 @@
 import { MINUTE } from '@kickstand/domain';
+import { sweepDue } from '../modules/logbook/sweep';
 import { sweepReceipts } from '../modules/notices/delivery/receipts';
 import { recoverDeliveries } from '../modules/notices/delivery/recover';
 import { deliverDue } from '../modules/notices/delivery/run';
@@ -16,6 +17,7 @@ interface Task {
 const TASKS: Task[] = [
   { name: 'recovery', everyMs: 15_000, run: recoverDeliveries },
   { name: 'reminders', everyMs: MINUTE, run: sweepReminders },
+  { name: 'due services', everyMs: MINUTE, run: sweepDue },
   { name: 'receipts', everyMs: MINUTE, run: sweepReceipts },
   { name: 'pruning', everyMs: MINUTE, run: pruneNotices },
   // A first attempt follows its commit at once; these pick up the retries.
