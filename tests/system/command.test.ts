@@ -1,0 +1,45 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { freePort } from '../../apps/api/src/testing/programs';
+import { startTestApp } from '../support/app';
+import { scratchFolder } from '../support/cleanup';
+import { freshDatabase } from '../support/databases';
+import { kickstand } from '../support/processes';
+
+async function expectRefusal(args, env, line) {
+  const { code, output } = await kickstand(args, env);
+  expect(output.replace(/^Opening .*\n/, '').split('\n')).toEqual([expect.stringMatching(line), '']);
+  expect(output).not.toContain('hunter2');
+  expect(code).toBe(1);
+}
+
+test('--help names every subcommand, even with a wrong setting', async () => {
+  const { code, output } = await kickstand(['--help'], { PORT: 'eighty' });
+  expect(code).toBe(0);
+  expect(output).toMatch(/serve.*backup.*restore/s);
+});
+
+test('a mistyped subcommand does not start a server', () =>
+  expectRefusal(['bakup'], {}, 'There is no command "bakup"'));
+
+test('a wrong setting gets one line', () =>
+  expectRefusal([], { PORT: 'eighty' }, 'PORT must be a whole number'));
+
+test('a taken port gets one line', async () => {
+  const PORT = new URL((await startTestApp()).url).port;
+  await expectRefusal([], { PORT, DATABASE_URL: await freshDatabase() }, `Port ${PORT} is taken`);
+});
+
+test('an unreachable or missing database gets one line, without its password', async () => {
+  const silent = `postgres://shop:hunter2@127.0.0.1:${await freePort()}/kickstand`;
+  await expectRefusal([], { DATABASE_URL: silent }, 'Cannot reach the database.*ECONNREFUSED');
+  const missing = `${await freshDatabase()}_mistyped`;
+  await expectRefusal([], { DATABASE_URL: missing }, 'Cannot reach the database.*does not exist');
+});
+
+test('a DATA_DIR that cannot be made gets one line', async () => {
+  const file = join(scratchFolder(), 'a-file');
+  writeFileSync(file, '');
+  await expectRefusal([], { DATA_DIR: join(file, 'data') }, 'Cannot write to DATA_DIR');
+});
