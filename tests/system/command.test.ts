@@ -2,14 +2,18 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { freePort } from '../../apps/api/src/testing/programs';
+import { root } from '../../scripts/lib/run';
 import { startTestApp } from '../support/app';
 import { scratchFolder } from '../support/cleanup';
 import { freshDatabase } from '../support/databases';
-import { kickstand } from '../support/processes';
+import { kickstand, startApiProcess } from '../support/processes';
 
 async function expectRefusal(args, env, line) {
   const { code, output } = await kickstand(args, env);
-  expect(output.replace(/^Opening .*\n/, '').split('\n')).toEqual([expect.stringMatching(line), '']);
+  expect(output.replace(/^Opening .*\n/, '').split('\n')).toEqual([
+    expect.stringMatching(line),
+    '',
+  ]);
   expect(output).not.toContain('hunter2');
   expect(code).toBe(1);
 }
@@ -42,4 +46,11 @@ test('a DATA_DIR that cannot be made gets one line', async () => {
   const file = join(scratchFolder(), 'a-file');
   writeFileSync(file, '');
   await expectRefusal([], { DATA_DIR: join(file, 'data') }, 'Cannot write to DATA_DIR');
+});
+
+test('stopping npm start stops the server too', async () => {
+  const env = { DATABASE_URL: await freshDatabase(), npm_config_update_notifier: 'false' };
+  const server = await startApiProcess(env, ['npm', '--prefix', root, 'start']);
+  expect(await server.stop('SIGTERM')).toBe(0);
+  await expect(fetch(server.url)).rejects.toThrow();
 });

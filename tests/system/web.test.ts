@@ -36,6 +36,10 @@ test('a missing file or route is a 404 that nobody caches, never the app', async
   const { url } = await startTestApp();
   for (const path of ['/assets/gone-123.js', '/robots.txt', '/..%2Fpackage.json', '/api/v1/gone']) {
     const reply = await fetch(url + path);
-    expect([path, reply.status, reply.headers.get('cache-control')]).toEqual([path, 404, 'no-store']);
+    expect([path, reply.status, reply.headers.get('cache-control')]).toEqual([
+      path,
+      404,
+      'no-store',
+    ]);
   }
 });
