@@ -16,7 +16,7 @@ export interface Cells {
 }
 
 /** What people and spreadsheets put where they have no figure. */
-const NO_VALUE = /^([-–—?]+|#?n\/?a|null|none|nan|\S{1,3}\s*-)$/i;
+const NO_VALUE = /^([-–—?]+|#?n\/?a|null|none|nan|[^\d\s]{1,3}\s*-)$/i;
 const TOTAL = /^((grand|sub) ?)?(totals?|totais|sum|soma)( geral)?$/;
 
 export function readCells(row: Row, table: Table, mapping: ColumnMapping, thisYear: number): Cells {

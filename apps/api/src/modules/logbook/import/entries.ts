@@ -67,9 +67,12 @@ function currencyOf(
     ? currencyNamed(text.currency, conventions.currency)
     : conventions.currency;
   if (!stated) return refuse('currency', 'import_bad_currency');
-  return cost.label
-    ? (currencyNamed(cost.label, stated) ?? refuse('cost', 'import_bad_currency'))
-    : stated;
+  if (!cost.label) return stated;
+  const looksLikeCurrency = /^[\p{L}\p{Sc}.]{1,4}$/u.test(cost.label);
+  return (
+    currencyNamed(cost.label, stated) ??
+    refuse('cost', looksLikeCurrency ? 'import_bad_currency' : 'import_bad_number')
+  );
 }
 
 function costOf(

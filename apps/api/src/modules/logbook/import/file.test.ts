@@ -106,6 +106,8 @@ describe('values as people write them', () => {
     ['¥1200', 1200, 'JPY'],
     ['139.24999999', 13_925, 'EUR'],
     ['45,- zł', 4500, 'PLN'],
+    ['45,-', 4500, 'EUR'],
+    ['R$ -', null, null],
     ['N/A', null, null],
     ['0', 0, 'EUR'],
   ])('the cost %s', (cost, costMinor, currency) => {
@@ -116,6 +118,7 @@ describe('values as people write them', () => {
     ['9,135', 9135],
     ['9 135 km', 9135],
     ['9135,4', 9135],
+    ['9.135E+03', 9135],
     ['10,001 mi', 16_095],
     ['-', null],
   ])('the reading %s', (km, mileageKm) => {
@@ -133,6 +136,11 @@ describe('values as people write them', () => {
     expect(file.entries).toMatchObject([
       { description: '17" tyre', mileageKm: 1609, currency: 'GBP' },
     ]);
+  });
+
+  test('so does a row of units under the headings', () => {
+    const file = read('Date,Work,Odometer,Cost\n,,(mi),£\n2021-09-23,Oil,1000,90');
+    expect(file.entries).toMatchObject([{ line: 3, mileageKm: 1609, currency: 'GBP' }]);
   });
 
   test('totals, remarks and repeated headings are set aside by line', () => {
@@ -216,7 +224,7 @@ test('each problem is listed with its line', () => {
     '4 description required',
     '5 null import_extra_cells',
     '6 date required',
-    '6 cost import_bad_currency',
+    '6 cost import_bad_number',
     '6 mileage mileage_range',
     '8 mileage import_unclear_mileage',
   ]);

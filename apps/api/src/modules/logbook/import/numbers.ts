@@ -20,21 +20,21 @@ const SHAPES: Record<DecimalMark, RegExp> = {
 
 function valueWith(mark: DecimalMark, digits: string): number | undefined {
   const [matched, whole = '', fraction = '0', exponent = ''] = SHAPES[mark].exec(digits) ?? [];
+  if (exponent && /\D/.test(whole)) return undefined;
   return matched ? Number(`0${whole.replace(/\D/g, '')}.${fraction}${exponent}`) : undefined;
 }
 
 /** Undefined for anything but one figure that is not negative. */
 export function readFigure(cell: string): Figure | undefined {
   if (cell.length > LONGEST_FIGURE) return undefined;
-  const [, before = '', digits, after = ''] = FIGURE.exec(cell) ?? [];
+  const [, before = '', digits, after = ''] = FIGURE.exec(cell.normalize('NFKC')) ?? [];
   // In `Rs.500` and `km.9135` the point ends the label.
   const spaced = digits?.replace(/['’\s]/g, ' ').replace(/\p{L}$/u.test(before) ? /^\./ : /^$/, '');
   if (!spaced) return undefined;
   const values = { point: valueWith('point', spaced), comma: valueWith('comma', spaced) };
   if (values.point === undefined && values.comma === undefined) return undefined;
-  const hasFraction =
-    (values.comma === undefined && spaced.includes('.')) ||
-    (values.point === undefined && spaced.includes(','));
+  const decimalMark = values.comma === undefined ? '.' : values.point === undefined && ',';
+  const hasFraction = decimalMark !== false && spaced.includes(decimalMark) && !/e/i.test(spaced);
   return { values, hasFraction, label: `${before}${after}`.trim() };
 }
 

@@ -20,34 +20,25 @@ function toRow(record: string[], lastLine: number): Row {
   return { line, cells: record.slice(0, width).map((cell) => unguardCell(cell.trim()).trim()) };
 }
 
-interface Splitting {
-  readonly delimiter: string;
-  /** Allows a bare quote, as in `17" tyre`. */
-  readonly relaxQuotes?: boolean;
-  readonly limit: number;
-}
-
-/** Splits text whose lines end in `\n` into its first rows that hold anything. */
-export function splitRows(text: string, splitting: Splitting): Row[] {
+/** Splits text whose lines end in `\n` into the rows that hold anything. */
+export function splitRows(text: string, delimiter: string, relaxQuotes = false): Row[] {
   const rows: Row[] = [];
   try {
     parse(text, {
-      delimiter: splitting.delimiter,
+      delimiter,
       record_delimiter: '\n',
       relax_column_count: true,
-      relax_quotes: splitting.relaxQuotes,
+      relax_quotes: relaxQuotes,
       skip_empty_lines: true,
       skip_records_with_empty_values: true,
       trim: true,
-      to: splitting.limit,
       on_record: (record, { lines }) => void rows.push(toRow(record, lines)),
     });
     return rows;
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    // Not relaxed from the start, as a quote that is never closed would then swallow rows unseen.
-    if (error.code === 'INVALID_OPENING_QUOTE')
-      return splitRows(text, { ...splitting, relaxQuotes: true });
+    // A bare quote, as in `17" tyre`. Relaxing from the start would let an unclosed one swallow rows.
+    if (error.code === 'INVALID_OPENING_QUOTE') return splitRows(text, delimiter, true);
     const last = rows.at(-1);
     const line = last ? last.line + countBreaks(last.cells.join('')) + 1 : 1;
     throw new Problem(400, 'import_broken_quotes', { values: { line } });

@@ -20,6 +20,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const HEADINGS_WITHIN_ROWS = 30;
 /** Leaves room for notes of several lines, and for the refuellings in a Drivvo file. */
 const MAX_LINES = 5 * IMPORT_MAX_ROWS;
+const UNIT = /^(km|mi|miles|milhas|[A-Z]{3}|[A-Z]{0,2}\p{Sc})$/u;
 const SERVICE_SECTION = /^servi(ces?|cos?|cios?)$/;
 
 const holdsDate = (row: Row): boolean =>
@@ -77,24 +78,34 @@ function serviceSection(rows: readonly Row[]): { rows: readonly Row[]; leftOut: 
   };
 }
 
+/** Some sheets give each column's unit in a row of its own: `km`, `€`. */
+function unitsUnder(rows: readonly Row[], headingsAt: number): string[] | undefined {
+  const cells = rows[headingsAt + 1]?.cells.map((cell) => cell.replace(/^[([]|[)\]]$/g, ''));
+  const isUnits = cells?.every((cell) => !cell || UNIT.test(cell));
+  return headingsAt >= 0 && isUnits ? cells : undefined;
+}
+
+function tooLong(): Problem {
+  return new Problem(413, 'import_too_long', { values: { max: IMPORT_MAX_ROWS } });
+}
+
 /** Finds the table of entries in a file's text, whatever surrounds it. */
 export function readTable(fileText: string): Table {
   if (fileText.includes('\0')) throw new Problem(400, 'import_not_csv');
   // Lines of nothing but delimiters are emptied, as spreadsheets save them by the thousand.
   const text = fileText.replace(/\r\n?/g, '\n').replace(/^[,;\t| ]+$/gm, '');
-  const all = splitRows(text, { delimiter: findDelimiter(text), limit: MAX_LINES });
-  if (all.length >= MAX_LINES)
-    throw new Problem(413, 'import_too_long', { values: { max: IMPORT_MAX_ROWS } });
+  if (text.split(/\n+/, MAX_LINES).length === MAX_LINES) throw tooLong();
 
-  const section = serviceSection(all);
+  const section = serviceSection(splitRows(text, findDelimiter(text)));
   const headingsAt = findHeadings(section.rows);
-  const rows = section.rows.slice(headingsAt + 1);
+  const units = unitsUnder(section.rows, headingsAt);
+  const rows = section.rows.slice(headingsAt + (units ? 2 : 1));
   if (rows.length === 0) throw new Problem(400, 'import_empty');
-  if (rows.length > IMPORT_MAX_ROWS)
-    throw new Problem(413, 'import_too_long', { values: { max: IMPORT_MAX_ROWS } });
+  if (rows.length > IMPORT_MAX_ROWS) throw tooLong();
   const width = rows.reduce((widest, row) => Math.max(widest, row.cells.length), 0);
+  const headings = section.rows[headingsAt]?.cells ?? Array<string>(width).fill('');
   return {
-    headings: section.rows[headingsAt]?.cells ?? Array<string>(width).fill(''),
+    headings: headings.map((heading, at) => (units?.[at] ? `${heading} (${units[at]})` : heading)),
     headingsLine: section.rows[headingsAt]?.line ?? 1,
     rows,
     titles: section.rows.slice(0, Math.max(0, headingsAt)),
