@@ -2,7 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 const postgres = 'apps/api/src/testing/setup-postgres.ts';
 const embedded = 'apps/api/src/testing/setup-embedded.ts';
-const apiTests = ['apps/api/src/**/*.test.ts'];
+// Each test has a database of its own, so files can share a process and load the API once.
+const apiTests = { include: ['apps/api/src/**/*.test.ts'], isolate: false };
 const wholeSystem = {
   globalSetup: ['tests/support/setup-build.ts', postgres, embedded],
   setupFiles: 'tests/support/setup-cleanup.ts',
@@ -21,7 +22,7 @@ export default defineConfig({
       {
         test: {
           name: 'api-postgres',
-          include: apiTests,
+          ...apiTests,
           globalSetup: postgres,
           ...patience(60_000),
         },
@@ -29,7 +30,7 @@ export default defineConfig({
       {
         test: {
           name: 'api-embedded',
-          include: apiTests,
+          ...apiTests,
           globalSetup: embedded,
           env: { TEST_DATABASE: 'embedded' },
           ...patience(60_000),

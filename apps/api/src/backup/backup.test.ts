@@ -84,7 +84,7 @@ test('a damaged file is refused and changes nothing', async () => {
     whole.subarray(0, -200),
     whole.subarray(0, -4),
     whole.with(-6, whole.at(-6) ^ 1),
-    gzipSync(String(gunzipSync(whole)).replace(/.*\n$/, '')),
+    gzipSync(String(gunzipSync(whole)).split('{"sequences"')[0]),
   ];
   for (const damaged of damages) {
     writeFileSync(file, damaged);

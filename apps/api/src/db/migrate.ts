@@ -38,6 +38,8 @@ export function pendingMigrations(
 /** Held until the transaction ends, which is the only kind of lock that works through a pooler. */
 export async function lockSchema(tx: Tx): Promise<void> {
   await execute(tx, "SELECT pg_advisory_xact_lock(hashtext('kickstand schema'))");
+  // Opening a table makes the session drop what it had cached about the schema before it waited.
+  await execute(tx, 'SELECT FROM pg_namespace LIMIT 0');
 }
 
 export async function applyMigrations(tx: Tx, pending: Migration[]): Promise<void> {
