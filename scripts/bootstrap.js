@@ -9,15 +9,23 @@ if (major < 20 || (major === 20 && minor < 19)) {
   process.exit(1);
 }
 
+// `npm install --global git+…` would end with a link to npm's temporary clone, and call it success.
+const { npm_config_global, npm_config_install_links, _PACOTE_NO_PREPARE_: inClone } = process.env;
+if (inClone && npm_config_global && !npm_config_install_links) {
+  console.error('To install Kickstand globally from a git URL, add --install-links.');
+  process.exit(1);
+}
+// The npm commands that are run from here mean this folder, even during a global install.
+delete process.env.npm_config_global;
+
 const changedAt = (path) => statSync(path, { throwIfNoEntry: false })?.mtimeMs ?? 0;
 const installedAt = changedAt('node_modules/.package-lock.json');
 
 if (installedAt < changedAt('package-lock.json')) {
   console.error('Installing packages…');
   const install = installedAt ? 'install --no-save' : 'ci';
-  // The build needs the development packages, also under NODE_ENV=production or `npm install -g`.
-  const flags =
-    '--include=dev --global=false --ignore-scripts --no-audit --no-fund --loglevel=error';
+  // The build needs the development packages, also under NODE_ENV=production.
+  const flags = '--include=dev --ignore-scripts --no-audit --no-fund --loglevel=error';
   const { status } = spawnSync(`npm ${install} ${flags}`, { shell: true, stdio: ['ignore', 2, 2] });
   if (status !== 0) process.exit(1);
 }
