@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { chmodSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { freePort } from '../../apps/api/src/testing/programs';
@@ -45,7 +45,14 @@ test('an unreachable or missing database gets one line, without its password', a
 test('a DATA_DIR that cannot be made gets one line', async () => {
   const file = join(scratchFolder(), 'a-file');
   writeFileSync(file, '');
-  await expectRefusal([], { DATA_DIR: join(file, 'data') }, 'Cannot write to DATA_DIR');
+  await expectRefusal([], { DATA_DIR: join(file, 'data') }, 'Cannot use DATA_DIR');
+});
+
+test('a shared folder is refused as DATA_DIR, not closed to its other users', async () => {
+  const DATA_DIR = scratchFolder();
+  chmodSync(DATA_DIR, 0o1777);
+  await expectRefusal([], { DATA_DIR }, 'Cannot use DATA_DIR: it is shared');
+  expect(statSync(DATA_DIR).mode & 0o777).toBe(0o777);
 });
 
 test('stopping npm start stops the server too', async () => {

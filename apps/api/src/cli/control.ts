@@ -1,7 +1,7 @@
 // Only one process may open the embedded database, so commands ask the running server to act for
 // them. It listens on loopback, for a token that only the data folder's owner can read.
-import { randomBytes } from 'node:crypto';
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { getRequestListener } from '@hono/node-server';
 import { DataFolderInUse, embeddedFolder } from '../db/data-folder';
@@ -12,11 +12,14 @@ import { bears } from '../server/bearer';
 import { listen } from '../server/listener';
 import type { Services } from '../services';
 
+const copiesFolder = (dataDir: string): string => join(dataDir, 'backups-under-way');
+
 const operations = {
   /** Answers with a new data folder that holds a copy of the database. */
   async copyDatabase({ database, settings }: Services, _: string): Promise<string> {
     if (!isEmbedded(database)) throw new OperatorError('This server has no embedded database.');
-    const copy = await mkdtemp(join(settings.dataDir, 'backup-'));
+    const copy = join(copiesFolder(settings.dataDir), randomUUID());
+    await mkdir(copy, { recursive: true });
     await database.copyTo(embeddedFolder(copy)).catch(async (error: unknown) => {
       await rm(copy, { recursive: true });
       throw error;
@@ -31,6 +34,8 @@ const addressFile = (dataDir: string): string => join(dataDir, 'control.json');
 
 /** Returns the function that closes it. */
 export async function openControl(services: Services): Promise<() => Promise<void>> {
+  // A backup that was killed leaves its copy behind.
+  await rm(copiesFolder(services.settings.dataDir), { recursive: true, force: true });
   const token = randomBytes(32).toString('base64url');
   async function answer(request: Request): Promise<Response> {
     if (!bears(request, token)) return new Response(null, { status: 401 });

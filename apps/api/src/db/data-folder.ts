@@ -1,4 +1,4 @@
-import { chmodSync, closeSync, mkdirSync, openSync } from 'node:fs';
+import { chmodSync, closeSync, mkdirSync, openSync, statSync } from 'node:fs';
 import { open, readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { tryLock } from 'fs-native-extensions';
@@ -13,13 +13,17 @@ export class DataFolderInUse extends OperatorError {
   }
 }
 
+// Marks a folder such as /tmp, which must never be closed to its other users.
+const STICKY = 0o1000;
+
 function openLockFile(dataDir: string): number {
   try {
     mkdirSync(dataDir, { recursive: true });
+    if (statSync(dataDir).mode & STICKY) throw new Error('it is shared; name a folder inside it');
     chmodSync(dataDir, 0o700);
     return openSync(join(dataDir, 'lock'), 'a');
   } catch (error) {
-    throw new OperatorError(`Cannot write to DATA_DIR: ${safeMessage(error)}.`);
+    throw new OperatorError(`Cannot use DATA_DIR: ${safeMessage(error)}.`);
   }
 }
 
