@@ -21,7 +21,7 @@ async function expectRefusal(args, env, line) {
 test('--help names every subcommand, even with a wrong setting', async () => {
   const { code, output } = await kickstand(['--help'], { PORT: 'eighty' });
   expect(code).toBe(0);
-  expect(output).toMatch(/serve.*backup.*restore/s);
+  expect(output).toMatch(/serve.*backup.*restore.*recover-admin/s);
 });
 
 test('a mistyped subcommand does not start a server', () =>

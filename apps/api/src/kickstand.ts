@@ -2,6 +2,7 @@
 import { program } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
 import { backUp } from './cli/backup';
+import { recoverAdmin } from './cli/recover-admin';
 import { restore } from './cli/restore';
 import { serve } from './cli/serve';
 import { createLog } from './log';
@@ -47,6 +48,12 @@ program
   .argument('<file>')
   .option('--replace', 'discard the data that the database holds now')
   .action((file: string, options: { replace?: boolean }) => restore(settings(), file, options));
+
+program
+  .command('recover-admin')
+  .description('make an account an administrator, with a new password')
+  .argument('<email>')
+  .action((email: string) => recoverAdmin(settings(), email));
 
 try {
   await program.parseAsync();

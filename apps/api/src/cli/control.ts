@@ -11,12 +11,14 @@ import { OperatorError } from '../operator-error';
 import { bears } from '../server/bearer';
 import { listen } from '../server/listener';
 import type { Services } from '../services';
+import { resetAsAdmin } from './reset-as-admin';
 
 const copiesFolder = (dataDir: string): string => join(dataDir, 'backups-under-way');
 
 const operations = {
+  resetAsAdmin: ({ database }: Services, email: string) => resetAsAdmin(database, email),
   /** Answers with a new data folder that holds a copy of the database. */
-  async copyDatabase({ database, settings }: Services, _: string): Promise<string> {
+  async copyDatabase({ database, settings }: Services): Promise<string> {
     if (!isEmbedded(database)) throw new OperatorError('This server has no embedded database.');
     const copy = join(copiesFolder(settings.dataDir), randomUUID());
     await mkdir(copy, { recursive: true });
