@@ -36,8 +36,8 @@ services:
     restart: unless-stopped
     command: caddy reverse-proxy --from ${DOMAIN:?set it in .env} --to app:3000
     ports:
-      - '80:80'
-      - '443:443'
+      - "80:80"
+      - "443:443"
     volumes:
       - certificates:/data
 

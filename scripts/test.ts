@@ -15,7 +15,7 @@ await runChecks(
       command: 'PLAYWRIGHT_JSON_OUTPUT_FILE="$REPORT" playwright test --reporter=list,json',
       after: built,
     },
-    { name: 'lint', command: 'biome ci --error-on-warnings' },
+    { name: 'lint', command: 'biome check --error-on-warnings' },
     { name: 'imports', command: 'depcruise apps/api/src apps/mobile/src packages' },
     { name: 'types', command: 'tsc' },
     { name: 'app-types', command: inApp('typecheck') },
