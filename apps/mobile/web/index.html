@@ -16,7 +16,7 @@
       body { overflow: hidden; overscroll-behavior: none; background: var(--ground); -webkit-font-smoothing: antialiased; }
       #root { display: flex; }
       #root:empty { background: url("/favicon.svg") center / 64px no-repeat; }
-      :focus-visible { outline: 2px solid var(--accent); outline-offset: 2px; }
+      :where(:focus-visible) { outline: 2px solid var(--accent); outline-offset: 2px; }
     </style>
     <script type="module" src="./main.ts"></script>
   </head>

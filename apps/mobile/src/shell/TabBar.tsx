@@ -87,14 +87,7 @@ function Tab({ tab, side, selected, onSelect }: TabProps): ReactElement {
       style={side ? [styles.sideTab, selected && styles.sideSelected] : styles.tab}
     >
       {!side && selected && <View style={styles.marker} />}
-      <View>
-        <Icon glyph={tab.icon} ink={ink} size={22} />
-        {count ? (
-          <Text ink="onAccent" weight="bold" allowFontScaling={false} style={styles.badge}>
-            {count > 9 ? '9+' : count}
-          </Text>
-        ) : null}
-      </View>
+      <Icon glyph={tab.icon} ink={ink} size={22} />
       <Text
         preset="label"
         ink={side && selected ? 'text' : ink}
@@ -104,6 +97,16 @@ function Tab({ tab, side, selected, onSelect }: TabProps): ReactElement {
       >
         {label}
       </Text>
+      {count ? (
+        <Text
+          ink="onAccent"
+          weight="bold"
+          allowFontScaling={false}
+          style={[styles.badge, !side && styles.badgeOnIcon]}
+        >
+          {` ${count} `}
+        </Text>
+      ) : null}
     </Touchable>
   );
 }
@@ -122,10 +125,7 @@ const useStyles = makeStyles((colours) => ({
   marker: { position: 'absolute', top: -1, width: 32, height: 3, backgroundColor: colours.accent },
   label: { fontSize: 12, lineHeight: 16, letterSpacing: -0.2, maxWidth: '100%' },
   badge: {
-    position: 'absolute',
-    top: -4,
-    left: 13,
-    width: 18,
+    minWidth: 18,
     overflow: 'hidden',
     borderRadius: 9,
     backgroundColor: colours.accent,
@@ -133,6 +133,7 @@ const useStyles = makeStyles((colours) => ({
     lineHeight: 18,
     textAlign: 'center',
   },
+  badgeOnIcon: { position: 'absolute', top: 4, left: '50%', marginLeft: 3 },
   sideBar: {
     width: 224,
     backgroundColor: colours.surface,

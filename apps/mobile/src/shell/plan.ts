@@ -7,8 +7,9 @@ import { logbook } from './areas/logbook';
 import { notices } from './areas/notices';
 import { rider } from './areas/rider';
 import { staff } from './areas/staff';
+import { users } from './areas/users';
 
-const areas = [accounts, rider, staff, admin, logbook, notices];
+const areas = [accounts, rider, staff, admin, users, logbook, notices];
 
 export interface Plan extends Required<Area> {
   /** What lies beneath every other screen, so that Back works after a link or a reload. */

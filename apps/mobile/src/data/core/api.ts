@@ -1,13 +1,18 @@
 import { type Client, createClient } from '@kickstand/contract';
 import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios';
-import { refusalOf } from './failure';
+import { ApiError, refusalOf } from './failure';
 import { http } from './http';
 import { currentUser } from './session';
 import { getAccessToken, revokeLeftSession, setUser } from './sign-in';
 
 async function sendAsUser(request: AxiosRequestConfig): Promise<AxiosResponse> {
-  const send = (token: string): Promise<AxiosResponse> =>
-    http.request({ ...request, headers: { ...request.headers, authorization: `Bearer ${token}` } });
+  const author = currentUser()?.id;
+  const send = (token: string): Promise<AxiosResponse> => {
+    // A refresh can reveal that another tab has signed in as someone else.
+    if (currentUser()?.id !== author) throw new ApiError({ kind: 'signedOut' });
+    const headers = { ...request.headers, authorization: `Bearer ${token}` };
+    return http.request({ ...request, headers });
+  };
   const token = await getAccessToken();
   try {
     return await send(token);
