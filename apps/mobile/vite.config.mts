@@ -1,9 +1,11 @@
 import { defineConfig } from 'vite';
+import { serviceWorker } from './scripts/service-worker-plugin.mjs';
 
 // The web build. Metro makes the phone bundles; for the web it neither drops unused code nor keeps
 // what two lazy screens share out of the first download.
 export default defineConfig({
   root: 'web',
+  plugins: [serviceWorker()],
   define: { __DEV__: 'false', global: 'globalThis' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

@@ -9,6 +9,8 @@
     <meta name="description" content="Book motorcycle maintenance, follow it live and keep your bike's history.">
     <title>Kickstand</title>
     <link rel="icon" href="/favicon.svg" type="image/svg+xml">
+    <link rel="apple-touch-icon" href="/icon-192.png">
+    <link rel="manifest" href="/manifest.webmanifest">
     <style>
       :root { --ground: #F3F3F1; --accent: #B4430E; }
       @media (prefers-color-scheme: dark) { :root { --ground: #121315; --accent: #F2803F; } }

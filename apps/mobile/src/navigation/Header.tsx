@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useLayoutEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 interface HeaderProps {
   /** Replaces the title in the header and in the browser's tab. */
@@ -12,7 +13,13 @@ interface HeaderProps {
 export function Header({ title, children }: HeaderProps): null {
   const navigation = useNavigation();
   useLayoutEffect(() => {
-    navigation.setOptions({ ...(title && { title }), headerRight: () => children });
+    const buttons = <View style={styles.buttons}>{children}</View>;
+    const headerRight = children ? () => buttons : undefined;
+    navigation.setOptions({ ...(title && { title }), headerRight });
   }, [navigation, title, children]);
   return null;
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 4 },
+});

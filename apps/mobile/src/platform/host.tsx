@@ -12,6 +12,8 @@ export interface HostProps {
   language: string;
   /** Whether the person signed in works at the workshop, and so needs its screens offline. */
   workshop: boolean;
+  /** A newer release has been fetched, and `reloadHost` would start it. */
+  onNewRelease: () => void;
 }
 
 /** Rendered once the app has something to show. */
@@ -20,5 +22,5 @@ export function Host(_props: HostProps): ReactElement | null {
   return <StatusBar style="auto" />;
 }
 
-/** Called before drawing again after a crash. A phone holds all its code, so nothing is needed. */
-export function recoverHost(): void {}
+/** Fetches the app's code again. A phone holds all of it, and is updated by its store. */
+export function reloadHost(): void {}

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component, type ReactNode } from 'react';
 import { i18n } from '../i18n/i18n';
-import { recoverHost } from '../platform/host';
+import { reloadHost } from '../platform/host';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
@@ -20,7 +20,8 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { failed: boole
   }
 
   private retry = (): void => {
-    recoverHost();
+    // On the web the usual cause is a script that failed to load.
+    reloadHost();
     this.setState({ failed: false });
   };
 

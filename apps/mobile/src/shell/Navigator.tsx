@@ -3,10 +3,12 @@ import { useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Session, sessionAtom } from '../data/core/session';
-import { loadWorkshopStrings } from '../i18n/i18n';
+import { i18n, loadWorkshopStrings } from '../i18n/i18n';
 import { useLanguage } from '../i18n/language';
 import type { StackParams } from '../navigation/routes';
-import { Host } from '../platform/host';
+import { Host, reloadHost } from '../platform/host';
+import { toast } from '../platform/toast';
+import { BesideSideBar } from '../ui/ScreenFrame';
 import { useIsWide } from '../ui/theme';
 import { LazyBackground } from './Lazy';
 import { linkingFor, takeWaitingLink } from './links';
@@ -22,6 +24,10 @@ const documentTitle = {
   formatter: (options?: { title?: string }) =>
     options?.title ? `${options.title} · Kickstand` : 'Kickstand',
 };
+
+function offerReload(): void {
+  toast.info(i18n.t('newRelease'), { label: i18n.t('reload'), run: reloadHost });
+}
 
 function isWorkshop({ user }: Session): boolean {
   return user !== null && user.role !== 'owner';
@@ -57,7 +63,7 @@ export function Navigator(): ReactElement | null {
       onReady={noteTab}
       onStateChange={noteTab}
     >
-      <Host language={language} workshop={workshop} />
+      <Host language={language} workshop={workshop} onNewRelease={offerReload} />
       <View style={styles.row}>
         {hasSideBar && (
           <SideBar
@@ -67,7 +73,9 @@ export function Navigator(): ReactElement | null {
           />
         )}
         <View role="main" style={styles.main}>
-          <RoleStack plan={plan} hasSideBar={hasSideBar} />
+          <BesideSideBar value={hasSideBar}>
+            <RoleStack plan={plan} />
+          </BesideSideBar>
         </View>
       </View>
       {ready &&

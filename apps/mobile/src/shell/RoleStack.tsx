@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { widths } from '../ui/theme';
+import { BesideSideBar } from '../ui/ScreenFrame';
+import { space, widths } from '../ui/theme';
 import { LazyScreen } from './Lazy';
 import { stackHeader, tabHeader } from './navigation-look';
 import type { Plan } from './plan';
@@ -12,20 +13,16 @@ import { useShellStrings } from './use-shell-strings';
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 
-interface RoleStackProps {
-  plan: Plan;
-  hasSideBar: boolean;
-}
-
 /** Whether the content stands in a centred column, so that its title should too. */
-function useCentredTitles(hasSideBar: boolean): boolean {
+function useCentredTitles(): boolean {
+  const hasSideBar = use(BesideSideBar);
   return useWindowDimensions().width > widths.readable && !hasSideBar;
 }
 
 /** The role's tabs, with its other screens stacked above them. */
-export function RoleStack({ plan, hasSideBar }: RoleStackProps): ReactElement {
+export function RoleStack({ plan }: { plan: Plan }): ReactElement {
   const t = useShellStrings();
-  const headerTitleAlign = useCentredTitles(hasSideBar) ? 'center' : undefined;
+  const headerTitleAlign = useCentredTitles() ? 'center' : undefined;
   return (
     <Stack.Navigator
       initialRouteName={plan.root}
@@ -33,7 +30,7 @@ export function RoleStack({ plan, hasSideBar }: RoleStackProps): ReactElement {
     >
       {plan.root === 'Home' && (
         <Stack.Screen name="Home" options={{ headerShown: false, title: t('back') }}>
-          {() => <HomeTabs plan={plan} hasSideBar={hasSideBar} />}
+          {() => <HomeTabs plan={plan} />}
         </Stack.Screen>
       )}
       {plan.screens.map(({ name, title, header, load }) => (
@@ -45,13 +42,15 @@ export function RoleStack({ plan, hasSideBar }: RoleStackProps): ReactElement {
   );
 }
 
-function HomeTabs({ plan, hasSideBar }: RoleStackProps): ReactElement {
+function HomeTabs({ plan }: { plan: Plan }): ReactElement {
   const t = useShellStrings();
-  const headerTitleAlign = useCentredTitles(hasSideBar) ? 'center' : 'left';
+  const hasSideBar = use(BesideSideBar);
+  const headerTitleAlign = useCentredTitles() ? 'center' : 'left';
+  const margin = { paddingHorizontal: hasSideBar ? space.sm : 0 };
   return (
     <Tabs.Navigator
       backBehavior="history"
-      screenOptions={{ ...tabHeader, headerTitleAlign }}
+      screenOptions={{ ...tabHeader, headerTitleAlign, headerTitleContainerStyle: margin }}
       tabBar={({ state, navigation }) =>
         !hasSideBar && (
           <BottomBar

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, View } from 'react-native';
 import { Button } from './Button';
 import { AwaitingData, type Query } from './QueryState';
-import { column, type FrameProps, ScreenFrame, useRefreshControl } from './ScreenFrame';
+import { type FrameProps, ScreenFrame, useColumn, useRefreshControl } from './ScreenFrame';
 import { makeStyles, radius, space, useColours } from './theme';
 
 /** What an infinite query adds. A list given one loads the next page as its end comes near. */
@@ -61,7 +61,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactElement {
         keyboardShouldPersistTaps="handled"
         refreshControl={useRefreshControl(query)}
         style={styles.scroller}
-        contentContainerStyle={[column(props.width), styles.content]}
+        contentContainerStyle={[useColumn(props.width), styles.content]}
       />
     </ScreenFrame>
   );

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { column, type FrameProps, ScreenFrame, useRefreshControl } from './ScreenFrame';
+import { type FrameProps, ScreenFrame, useColumn, useRefreshControl } from './ScreenFrame';
 import { space } from './theme';
 
-/** A scrolling page whose children are spaced evenly in a centred column. */
+/** A scrolling page whose children are spaced evenly in one column. */
 export function Screen({ children, ...frame }: FrameProps & { children: ReactNode }): ReactElement {
   return (
     <ScreenFrame {...frame}>
@@ -12,7 +12,7 @@ export function Screen({ children, ...frame }: FrameProps & { children: ReactNod
         keyboardShouldPersistTaps="handled"
         refreshControl={useRefreshControl(frame.query)}
         style={styles.scroller}
-        contentContainerStyle={[column(frame.width), styles.content]}
+        contentContainerStyle={[useColumn(frame.width), styles.content]}
       >
         {children}
       </ScrollView>

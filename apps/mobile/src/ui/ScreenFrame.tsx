@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { HeaderHeightContext } from '@react-navigation/elements';
-import { type ReactElement, type ReactNode, use } from 'react';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '../platform/network';
@@ -17,9 +17,15 @@ export interface FrameProps {
   width?: keyof typeof widths;
 }
 
-/** A centred column with the screen's margins. */
-export function column(width: keyof typeof widths = 'readable'): ViewStyle {
-  return { width: '100%', maxWidth: widths[width], alignSelf: 'center', padding: space.lg };
+/** Whether the screen stands beside the side bar, where titles and content line up on the left. */
+export const BesideSideBar = createContext(false);
+
+/** The column that a screen's content stands in, with its margins. */
+export function useColumn(width: keyof typeof widths = 'readable'): ViewStyle {
+  const column: ViewStyle = { width: '100%', maxWidth: widths[width], padding: space.lg };
+  return use(BesideSideBar)
+    ? { ...column, paddingHorizontal: space.xl }
+    : { ...column, alignSelf: 'center' };
 }
 
 export function useRefreshControl(query: Query | undefined): ReactElement<never> | undefined {
@@ -34,6 +40,7 @@ export function useRefreshControl(query: Query | undefined): ReactElement<never>
 export function ScreenFrame(props: FrameProps & { children: ReactNode }): ReactElement {
   const { query, footer, width, children } = props;
   const styles = useStyles();
+  const column = useColumn(width);
   const insets = useSafeAreaInsets();
   const headerHeight = use(HeaderHeightContext) ?? 0;
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
@@ -54,7 +61,7 @@ export function ScreenFrame(props: FrameProps & { children: ReactNode }): ReactE
         {children}
         {footer ? (
           <View style={styles.footer}>
-            <View style={[column(width), styles.actions]}>{footer}</View>
+            <View style={[column, styles.actions]}>{footer}</View>
           </View>
         ) : null}
       </KeyboardAvoidingView>

@@ -17,6 +17,8 @@ export default {
   copied: 'Copied',
   notCopied: 'Could not copy. Select the text instead.',
   copyProtocol: 'Copy protocol',
+  newRelease: 'A new version is ready.',
+  reload: 'Reload',
   mainMenu: 'Main menu',
   unread_one: '{{label}}, {{count}} new',
   unread_other: '{{label}}, {{count}} new',

@@ -20,6 +20,8 @@ export default {
   copied: 'Copiado',
   notCopied: 'Não foi possível copiar. Selecione o texto.',
   copyProtocol: 'Copiar protocolo',
+  newRelease: 'Há uma nova versão.',
+  reload: 'Recarregar',
   mainMenu: 'Menu principal',
   unread_one: '{{label}}, {{count}} novidade',
   unread_other: '{{label}}, {{count}} novidades',
