@@ -16,3 +16,10 @@ beforeEach(async () => {
 afterEach(() => {
   act(() => toast.dismiss());
 });
+
+// React Native's animations and lists redraw on timers of their own, which no test can wrap.
+const logError = console.error;
+console.error = (message, component, ...rest) => {
+  const isOwnTimer = /^(Animated|VirtualizedList)/.test(String(component));
+  if (!(isOwnTimer && String(message).includes('act('))) logError(message, component, ...rest);
+};
