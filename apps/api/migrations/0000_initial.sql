@@ -3,6 +3,23 @@ CREATE TYPE "public"."role" AS ENUM('owner', 'staff', 'admin');--> statement-bre
 CREATE TYPE "public"."booking_source" AS ENUM('online', 'phone', 'walk_in');--> statement-breakpoint
 CREATE TYPE "public"."booking_status" AS ENUM('scheduled', 'in_progress', 'completed', 'cancelled', 'no_show');--> statement-breakpoint
 CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android', 'local');--> statement-breakpoint
+CREATE TABLE "attempts" (
+	"subject" text NOT NULL,
+	"rule" text NOT NULL,
+	"count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "attempts_subject_rule_pk" PRIMARY KEY("subject","rule")
+);
+--> statement-breakpoint
+CREATE TABLE "mailed_codes" (
+	"email_digest" text NOT NULL,
+	"purpose" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries_left" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "mailed_codes_email_digest_purpose_pk" PRIMARY KEY("email_digest","purpose")
+);
+--> statement-breakpoint
 CREATE TABLE "secrets" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
@@ -11,7 +28,23 @@ CREATE TABLE "secrets" (
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"family_digest" text NOT NULL,
+	"token_digest" text NOT NULL,
+	"rotation_key" text,
+	"browser" text,
+	"system" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_family" UNIQUE("family_digest")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_ups" (
+	"email" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"locale" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "user_profiles" (
@@ -19,7 +52,6 @@ CREATE TABLE "user_profiles" (
 	"name" text NOT NULL,
 	"email" text NOT NULL,
 	"password_hash" text NOT NULL,
-	"verified_at" timestamp (3) with time zone,
 	"role" "role" DEFAULT 'owner' NOT NULL,
 	"unit_id" uuid,
 	"locale" text DEFAULT 'en' NOT NULL,
@@ -325,7 +357,10 @@ ALTER TABLE "extra_work" ADD CONSTRAINT "extra_work_answered_by_user_id_user_pro
 ALTER TABLE "status_events" ADD CONSTRAINT "status_events_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "status_events" ADD CONSTRAINT "status_events_by_user_id_user_profiles_id_fk" FOREIGN KEY ("by_user_id") REFERENCES "public"."user_profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closures" ADD CONSTRAINT "closures_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "attempts_by_expiry" ON "attempts" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_by_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "user_profiles_team" ON "user_profiles" USING btree (lower(left("name", 40)),"id") WHERE "user_profiles"."role" <> 'owner';--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_one_active_per_motorcycle" ON "bookings" USING btree ("motorcycle_id") WHERE "bookings"."status" in ('scheduled', 'in_progress');--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_idempotency_key" ON "bookings" USING btree ("idempotency_key") WHERE "bookings"."idempotency_key" is not null;--> statement-breakpoint
 CREATE INDEX "bookings_active_by_day" ON "bookings" USING btree ("unit_id","local_date") WHERE "bookings"."status" in ('scheduled', 'in_progress');--> statement-breakpoint

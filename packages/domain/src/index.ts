@@ -1,5 +1,6 @@
 // What the app's first screen may load. Heavier rules, such as `scheduling/`, are imported by path.
 export * from './booking';
+export * from './credentials';
 export * from './fields';
 export * from './hours';
 export * from './message';

@@ -1,9 +1,11 @@
 import { randomBytes } from 'node:crypto';
-import { hash } from '@node-rs/argon2';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { emailField } from '@kickstand/domain';
+import { eq } from 'drizzle-orm';
+import * as v from 'valibot';
 import type { Database, Db } from '../db/database';
-import { sessions, users } from '../db/schema/accounts';
-import { endStreams } from '../modules/live/publish';
+import { users } from '../db/schema/accounts';
+import { hashSecret } from '../modules/auth/hashing';
+import { replacePassword } from '../modules/auth/password';
 import { OperatorError } from '../operator-error';
 
 async function noSuchAccount(db: Db): Promise<OperatorError> {
@@ -13,18 +15,13 @@ async function noSuchAccount(db: Db): Promise<OperatorError> {
 }
 
 /** Makes an account an administrator and signs it out everywhere. Returns its new password. */
-export async function resetAsAdmin(database: Database, email: string): Promise<string> {
+export async function resetAsAdmin(database: Database, typedEmail: string): Promise<string> {
+  const email = v.parse(v.fallback(emailField, ''), typedEmail);
   const password = randomBytes(12).toString('hex');
-  const passwordHash = await hash(password);
+  const passwordHash = await hashSecret(password);
   await database.transaction(async (tx) => {
-    const [user] = await tx
-      .update(users)
-      .set({ role: 'admin', unitId: null, passwordHash })
-      .where(and(eq(users.email, email.trim().toLowerCase()), isNotNull(users.verifiedAt)))
-      .returning({ id: users.id });
-    if (!user) throw await noSuchAccount(tx);
-    await tx.delete(sessions).where(eq(sessions.userId, user.id));
-    await endStreams(tx, { userId: user.id });
+    if (!(await replacePassword(tx, email, passwordHash))) throw await noSuchAccount(tx);
+    await tx.update(users).set({ role: 'admin', unitId: null }).where(eq(users.email, email));
   });
   return password;
 }

@@ -1,3 +1,4 @@
+import { pendingSetupToken } from '../modules/auth/setup';
 import { startServer } from '../server/start';
 import type { Settings } from '../settings';
 import { openControl } from './control';
@@ -19,9 +20,13 @@ export async function serve(settings: Settings): Promise<void> {
   }
   process.on('SIGTERM', stop).on('SIGINT', stop);
 
+  const token = await pendingSetupToken(server.services);
+  const link =
+    token && `${settings.publicUrl ?? server.url}/setup?${new URLSearchParams({ token })}`;
   const lines = [
     `Kickstand is running at ${server.url}`,
     settings.publicUrl && `People reach it at ${settings.publicUrl}`,
+    link && `Create the first administrator: ${link}`,
   ];
   console.log(lines.filter(Boolean).join('\n'));
 }

@@ -1,4 +1,5 @@
 import { MINUTE } from '@kickstand/domain';
+import { sweepAccounts } from '../modules/auth/sweep';
 import { sweepDue } from '../modules/logbook/sweep';
 import { sweepReceipts } from '../modules/notices/delivery/receipts';
 import { recoverDeliveries } from '../modules/notices/delivery/recover';
@@ -20,6 +21,7 @@ const TASKS: Task[] = [
   { name: 'due services', everyMs: MINUTE, run: sweepDue },
   { name: 'receipts', everyMs: MINUTE, run: sweepReceipts },
   { name: 'pruning', everyMs: MINUTE, run: pruneNotices },
+  { name: 'accounts', everyMs: MINUTE, run: sweepAccounts },
   // A first attempt follows its commit at once; these pick up the retries.
   { name: 'push', everyMs: 2_000, run: (services) => deliverDue(services, 'push') },
   { name: 'mail', everyMs: 2_000, run: (services) => deliverDue(services, 'mail') },

@@ -7,16 +7,19 @@ import { sessions, type UserRow, users } from '../db/schema/accounts';
 import { type MotorcycleRow, motorcycles } from '../db/schema/motorcycles';
 import { type ServiceTypeRow, serviceTypes, type UnitRow, units } from '../db/schema/units';
 import { signAccessToken } from '../modules/auth/access-token';
+import { newSession } from '../modules/auth/sessions';
 import type { Services } from '../services';
 import { type Answer, createCaller, type Send, type TestCaller } from './caller';
 
 export const TEST_PASSWORD = 'chain lube and coffee';
 const TEST_PASSWORD_HASH =
   '$argon2id$v=19$m=19456,t=2,p=1$Gm5BmDlGQoklG+KV/H1EcQ$te5PgHZ2+Vc9J0QlJhe2Vy3j1OLiZ9ejsH2BoaKlq+o';
+const NEVER = new Date('2999-01-01');
 
 /** Someone with an account and a sign-in, whose token never expires however the clock moves. */
 export interface Person extends UserRow {
   readonly sessionId: string;
+  readonly refreshToken: string;
   readonly api: TestCaller;
   accessToken(): Promise<string>;
 }
@@ -76,15 +79,15 @@ export class Fixtures {
       name: 'Rita Moreira',
       email: `${values.role ?? 'rider'}-${randomUUID().slice(0, 8)}@example.com`,
       passwordHash: TEST_PASSWORD_HASH,
-      verifiedAt: clock.now(),
       createdAt: clock.now(),
       ...values,
     });
-    const session = await this.insert(sessions, { userId: user.id, createdAt: clock.now() });
+    const { row, refreshToken } = newSession(user.id, clock.now());
+    const session = await this.insert(sessions, { ...row, expiresAt: NEVER });
     const claims = { userId: user.id, sessionId: session.id };
     const accessToken = (): Promise<string> => signAccessToken(this.services, claims, clock.now());
     const api = createCaller(this.send, accessToken);
-    return { ...user, sessionId: session.id, accessToken, api };
+    return { ...user, sessionId: session.id, refreshToken, accessToken, api };
   }
 
   staff(unit: Pick<UnitRow, 'id'>, values: Partial<UserRow> = {}): Promise<Person> {

@@ -1,11 +1,33 @@
 import { LOCALES, ROLES } from '@kickstand/domain';
-import { sql } from 'drizzle-orm';
-import { boolean, check, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { type SQL, sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  type PgColumn,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, primaryId } from './columns';
 import { units } from './units';
 
 export const role = pgEnum('role', ROLES);
 
+/** Staff and administrators. Literal, not bound, so that queries can use the partial index. */
+export function isOnTeam(role: PgColumn): SQL {
+  return sql`${role} <> 'owner'`;
+}
+
+/** What the staff list is ordered by: blind to case, and short enough for a cursor. */
+export function sortName(name: PgColumn): SQL<string> {
+  return sql`lower(left(${name}, 40))`;
+}
+
+/** Every row has a verified address: until then it is one of `signUps`. */
 export const users = pgTable(
   'user_profiles',
   {
@@ -13,7 +35,6 @@ export const users = pgTable(
     name: text().notNull(),
     email: text().notNull().unique('user_profiles_email'),
     passwordHash: text().notNull(),
-    verifiedAt: instant(),
     role: role().notNull().default('owner'),
     unitId: uuid().references(() => units.id),
     locale: text({ enum: LOCALES }).notNull().default('en'),
@@ -23,6 +44,7 @@ export const users = pgTable(
   },
   (user) => [
     check('user_profiles_staff_unit', sql`(${user.role} = 'staff') = (${user.unitId} is not null)`),
+    index('user_profiles_team').on(sortName(user.name), user.id).where(isOnTeam(user.role)),
   ],
 );
 export type UserRow = typeof users.$inferSelect;
@@ -35,9 +57,60 @@ export const sessions = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
+    /** Digests of the refresh token's lasting first half, and of the whole token as it is now. */
+    familyDigest: text().notNull().unique('sessions_family'),
+    tokenDigest: text().notNull(),
+    /** With the token before it, this gives the present one: see modules/auth/refresh-token.ts. */
+    rotationKey: text(),
+    browser: text(),
+    system: text(),
     createdAt: instant().notNull(),
+    lastUsedAt: instant().notNull(),
+    expiresAt: instant().notNull(),
   },
-  (session) => [index('sessions_by_user').on(session.userId)],
+  (session) => [
+    index('sessions_by_user').on(session.userId),
+    index('sessions_by_expiry').on(session.expiresAt),
+  ],
+);
+export type SessionRow = typeof sessions.$inferSelect;
+
+/** A sign-up waiting for its code. One is kept for a taken address too, so that both act alike. */
+export const signUps = pgTable('sign_ups', {
+  email: text().primaryKey(),
+  name: text().notNull(),
+  passwordHash: text().notNull(),
+  locale: text({ enum: LOCALES }).notNull(),
+  expiresAt: instant().notNull(),
+});
+
+/** The newest code of each kind that was asked for an address. */
+export const mailedCodes = pgTable(
+  'mailed_codes',
+  {
+    emailDigest: text().notNull(),
+    purpose: text({ enum: ['verify', 'reset'] }).notNull(),
+    codeHash: text().notNull(),
+    triesLeft: integer().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (code) => [primaryKey({ columns: [code.emailDigest, code.purpose] })],
+);
+
+/** How often something was tried, in a window that opened with the first try. */
+export const attempts = pgTable(
+  'attempts',
+  {
+    /** A digest of the e-mail or network address. */
+    subject: text().notNull(),
+    rule: text().notNull(),
+    count: integer().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (attempt) => [
+    primaryKey({ columns: [attempt.subject, attempt.rule] }),
+    index('attempts_by_expiry').on(attempt.expiresAt),
+  ],
 );
 
 /** Keys that are generated once and must be the same on every instance. */
