@@ -23,14 +23,20 @@ export function Stack({
   return <View {...rest} style={[layout, grow && { flex: 1 }, style]} />;
 }
 
-/** Children side by side. With `wrap`, they move to a new line when large text leaves no room. */
+/**
+ * Children side by side. With `wrap` they move to a new line when large text leaves no room, as
+ * children pushed to opposite ends do by default.
+ */
 export function Inline({
   gap = 'sm',
   align = 'center',
-  wrap,
+  justify,
+  wrap = justify === 'space-between',
   style,
   ...rest
 }: StackProps & { wrap?: boolean }): ReactElement {
   const row: FlexStyle = { flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' };
-  return <Stack {...rest} gap={gap} align={align} style={[row, { maxWidth: '100%' }, style]} />;
+  return (
+    <Stack {...rest} {...{ gap, align, justify }} style={[row, { maxWidth: '100%' }, style]} />
+  );
 }

@@ -33,7 +33,7 @@ export function WeekRows({ label, dates, look, value, onChange }: WeekRowsProps)
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       <View aria-hidden style={styles.week}>
         {weeks[0]?.map((date) => (
-          <Text key={date} {...small} ink="muted" style={styles.gap}>
+          <Text key={date} {...small} ink="muted" style={styles.weekday}>
             {format.date(date, 'weekday')}
           </Text>
         ))}
@@ -78,6 +78,7 @@ function Day({ date, note, spoken, disabled, marked, chosen, onChange }: DayProp
       <Text
         figures
         maxFontSizeMultiplier={1.5}
+        style={styles.number}
         weight={disabled ? 'regular' : 'medium'}
         ink={chosen || disabled ? quiet : 'text'}
       >
@@ -103,7 +104,7 @@ const small = {
 const useStyles = makeStyles((colours) => ({
   grid: { gap: 3 },
   week: { flexDirection: 'row', gap: 3 },
-  gap: { flex: 1, fontSize: 12 },
+  weekday: { flex: 1, fontSize: 12 },
   day: {
     flex: 1,
     minHeight: TARGET,
@@ -117,5 +118,7 @@ const useStyles = makeStyles((colours) => ({
   bare: { backgroundColor: 'transparent', borderColor: 'transparent' },
   marked: { borderColor: colours.accent },
   chosen: { backgroundColor: colours.accent, borderColor: colours.accent },
+  // In points, so that a browser's large text cannot push it out of its column.
+  number: { fontSize: 17, lineHeight: 22 },
   note: { fontSize: 10, lineHeight: 13, letterSpacing: -0.2 },
 }));
