@@ -1,11 +1,14 @@
+import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { restoreClock } from '../data/core/clock';
 import { DataProvider } from '../data/core/DataProvider';
-import { currentUser } from '../data/core/session';
+import { atWorkshopAtom, currentUser } from '../data/core/session';
 import { restoreSession } from '../data/core/sign-in';
-import { restoreLanguage } from '../i18n/language';
-import { prepareHost } from '../platform/host';
+import { i18n } from '../i18n/i18n';
+import { restoreLanguage, useLanguage } from '../i18n/language';
+import { Host, prepareHost, reloadHost } from '../platform/host';
+import { toast } from '../platform/toast';
 import { Overlays } from '../ui/Overlays';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Navigator } from './Navigator';
@@ -22,7 +25,13 @@ async function restore(): Promise<void> {
   if (home) preload(home.load).catch(() => undefined);
 }
 
+function offerReload(): void {
+  toast.info(i18n.t('newRelease'), { label: i18n.t('reload'), run: reloadHost });
+}
+
 export function App(): ReactElement | null {
+  const language = useLanguage();
+  const workshop = useAtomValue(atWorkshopAtom);
   if (!useLoaded(restore)) return null;
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -30,8 +39,10 @@ export function App(): ReactElement | null {
         <DataProvider>
           <Navigator />
         </DataProvider>
-        <Overlays />
       </ErrorBoundary>
+      {/* Outside the boundary: after a crash the splash must still lift, and a fix be offered. */}
+      <Host language={language} workshop={workshop} onNewRelease={offerReload} />
+      <Overlays />
     </SafeAreaProvider>
   );
 }

@@ -2,12 +2,9 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type Session, sessionAtom } from '../data/core/session';
-import { i18n, loadWorkshopStrings } from '../i18n/i18n';
-import { useLanguage } from '../i18n/language';
+import { atWorkshopAtom, sessionAtom } from '../data/core/session';
+import { loadWorkshopStrings } from '../i18n/i18n';
 import type { StackParams } from '../navigation/routes';
-import { Host, reloadHost } from '../platform/host';
-import { toast } from '../platform/toast';
 import { BesideSideBar } from '../ui/ScreenFrame';
 import { useIsWide } from '../ui/theme';
 import { LazyBackground } from './Lazy';
@@ -25,18 +22,10 @@ const documentTitle = {
     options?.title ? `${options.title} · Kickstand` : 'Kickstand',
 };
 
-function offerReload(): void {
-  toast.info(i18n.t('newRelease'), { label: i18n.t('reload'), run: reloadHost });
-}
-
-function isWorkshop({ user }: Session): boolean {
-  return user !== null && user.role !== 'owner';
-}
-
 /** Every screen of whoever is signed in. It is mounted afresh when they or their role change. */
 export function Navigator(): ReactElement | null {
   const session = useAtomValue(sessionAtom);
-  const workshop = isWorkshop(session);
+  const workshop = useAtomValue(atWorkshopAtom);
   const [plan] = useState(() => planFor(session.user?.role ?? 'signedOut'));
   const [linking] = useState(() => linkingFor(plan, !session.user && session.ending !== 'left'));
   const [waitingLink] = useState(() => takeWaitingLink(plan));
@@ -44,7 +33,6 @@ export function Navigator(): ReactElement | null {
   const [ready, setReady] = useState(false);
   const [tab, setTab] = useState<string>();
   const theme = useNavigationTheme();
-  const language = useLanguage();
   const hasSideBar = useIsWide() && workshop;
   const strings = useLoaded(workshop ? loadWorkshopStrings : nothingToLoad);
   if (workshop && !strings) return null;
@@ -63,7 +51,6 @@ export function Navigator(): ReactElement | null {
       onReady={noteTab}
       onStateChange={noteTab}
     >
-      <Host language={language} workshop={workshop} onNewRelease={offerReload} />
       <View style={styles.row}>
         {hasSideBar && (
           <SideBar

@@ -11,6 +11,7 @@ export type Session = { user: User } | { user: null; ending?: Ending };
 export const sessionAtom = atom<Session>({ user: null });
 export const userAtom = atom((get) => get(sessionAtom).user);
 export const roleAtom = atom((get) => get(userAtom)?.role);
+export const atWorkshopAtom = atom((get) => (get(roleAtom) ?? 'owner') !== 'owner');
 
 export function currentUser(): User | null {
   return getDefaultStore().get(userAtom);
