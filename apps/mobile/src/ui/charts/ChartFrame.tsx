@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { Inline, Stack } from '../Stack';
@@ -27,6 +27,8 @@ interface ChartFrameProps extends ChartProps<ChartPoint> {
   children: (plot: Plot) => ReactNode;
 }
 
+/** The drawing's own width, which is stretched to fit, so that it need not wait to be measured. */
+const WIDTH = 400;
 const HEIGHT = 148;
 const INSET = 9;
 const MOST_SPOKEN = 40;
@@ -35,7 +37,6 @@ const MOST_SPOKEN = 40;
 export function ChartFrame(props: ChartFrameProps): ReactElement {
   const { title, points, formatValue, range, children } = props;
   const { hairline } = useColours();
-  const [width, setWidth] = useState(0);
   const [low, high] = range;
   const y = (value: number): number =>
     INSET + (HEIGHT - 2 * INSET) * (1 - (value - low) / (high - low || 1));
@@ -50,15 +51,17 @@ export function ChartFrame(props: ChartFrameProps): ReactElement {
           <AxisLabel text={high > low ? formatValue(high) : ''} />
           <AxisLabel text={formatValue(low)} />
         </Stack>
-        <View
-          style={{ flex: 1, gap: space.xs }}
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        >
-          <Svg width="100%" height={HEIGHT}>
+        <View style={{ flex: 1, gap: space.xs }}>
+          <Svg
+            width="100%"
+            height={HEIGHT}
+            viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+            preserveAspectRatio="none"
+          >
             {[INSET, HEIGHT / 2, HEIGHT - INSET].map((level) => (
-              <Line key={level} x1={0} x2={width} y1={level} y2={level} stroke={hairline} />
+              <Line key={level} x1={0} x2={WIDTH} y1={level} y2={level} stroke={hairline} />
             ))}
-            {width > 0 && children({ width, y })}
+            {children({ width: WIDTH, y })}
           </Svg>
           <Inline justify={points.length > 1 ? 'space-between' : 'center'}>
             <AxisLabel text={points[0]?.label} />

@@ -21,7 +21,6 @@ export function ColumnChart(props: ChartProps<ChartPoint>): ReactElement {
             y={y(value)}
             width={thickness}
             height={y(0) - y(value)}
-            rx={2}
             fill={accent}
           />
         ));

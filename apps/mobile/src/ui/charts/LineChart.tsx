@@ -8,7 +8,7 @@ interface LineChartProps extends ChartProps<ChartPoint & { at?: number }> {
   range?: readonly [low: number, high: number];
 }
 
-const MARGIN = 5;
+const MARGIN = 8;
 const MOST_DOTS = 40;
 
 /** Points are spaced evenly unless each has an `at`, such as a time in milliseconds. */
@@ -23,6 +23,7 @@ export function LineChart({ range, ...props }: LineChartProps): ReactElement {
     stroke: accent,
     strokeLinecap: 'round',
     strokeLinejoin: 'round',
+    vectorEffect: 'non-scaling-stroke',
   } as const;
   return (
     <ChartFrame {...props} range={range ?? [Math.min(...values), Math.max(...values)]}>
