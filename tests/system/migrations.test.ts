@@ -31,7 +31,7 @@ test('the migrations match the tables; if not, run drizzle-kit generate in apps/
 });
 
 test.each(['directly', 'through PgBouncer'])(
-  'servers that start together on an empty database, %s, migrate it once',
+  'servers that start together on an empty database, %s, migrate it once and print one set-up link',
   async (route) => {
     const env = await newInstallation('postgres');
     const DATABASE_URL =
@@ -40,6 +40,8 @@ test.each(['directly', 'through PgBouncer'])(
     for (const { url } of servers) expect((await fetch(`${url}/api/v1/health`)).status).toBe(200);
     const journal = await queryOnce(env.DATABASE_URL, 'TABLE drizzle.__drizzle_migrations');
     expect(journal).toHaveLength(readMigrations().length);
+    const links = await Promise.all(servers.map((server) => server.prints(/setup\?token=(\S+)\n/)));
+    expect(new Set(links.map(([, token]) => token)).size).toBe(1);
   },
 );
 

@@ -22,10 +22,11 @@ interface EntranceProps {
 }
 
 /** Below this, the drawing would push the fields off a phone's screen. */
-const HEIGHT_FOR_HERO = 700;
+const HEIGHT_FOR_HERO = 780;
 
 /** The frame of every screen that comes before signing in. */
 export function Entrance({ title, lead, first, actions, children }: EntranceProps): ReactElement {
+  const { t } = useTranslation('accounts');
   const styles = useStyles();
   const wide = useIsWide();
   const { width, height } = useWindowDimensions();
@@ -38,6 +39,9 @@ export function Entrance({ title, lead, first, actions, children }: EntranceProp
           {first && !wide && height >= HEIGHT_FOR_HERO && (
             <View style={styles.hero}>
               <Hero width={Math.min(width - 2 * space.xxl, 340)} />
+              <Text ink="muted" align="center">
+                {t('welcome.headline')}
+              </Text>
             </View>
           )}
           <Stack gap="xl" style={wide && styles.centred}>
@@ -102,6 +106,6 @@ const useStyles = makeStyles((colours) => ({
   pitch: { maxWidth: 400 },
   bar: { minHeight: TARGET },
   outdented: { marginLeft: -space.md },
-  hero: { alignItems: 'center', paddingVertical: space.sm },
+  hero: { alignItems: 'center', gap: space.lg, paddingVertical: space.sm },
   centred: { flexGrow: 1, justifyContent: 'center', paddingBottom: TARGET },
 }));

@@ -94,7 +94,7 @@ export default {
     lastUsed: 'Last used {{time}}',
     endOne: 'Sign out {{device}}',
     endOthers: 'Sign out all other devices',
-    ended: 'Signed out',
+    ended: 'Signed out there',
   },
   deletion: {
     title: 'Delete account',

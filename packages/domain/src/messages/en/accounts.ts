@@ -3,7 +3,7 @@ export const accounts = {
   password_common: 'That password is too common. Choose one that is harder to guess.',
   password_wrong: 'That is not your current password.',
   code_format: 'Enter the six digits from the e-mail.',
-  code_wrong: 'That code is not right. Use the one in the newest e-mail.',
+  code_wrong: 'That code is not right. Use the newest one.',
   code_expired: 'That code no longer works. Ask for a new one.',
   confirmation_wrong: 'Type {{word}} to confirm.',
 

@@ -5,7 +5,7 @@ export const accounts: typeof english = {
   password_common: 'Essa senha é muito comum. Escolha uma mais difícil de adivinhar.',
   password_wrong: 'Essa não é a sua senha atual.',
   code_format: 'Digite os seis dígitos do e-mail.',
-  code_wrong: 'Código incorreto. Use o do e-mail mais recente.',
+  code_wrong: 'Código incorreto. Use o mais recente.',
   code_expired: 'Esse código não vale mais. Peça um novo.',
   confirmation_wrong: 'Digite {{word}} para confirmar.',
 
