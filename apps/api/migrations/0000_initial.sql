@@ -62,6 +62,17 @@ CREATE TABLE "user_profiles" (
 	CONSTRAINT "user_profiles_staff_unit" CHECK (("user_profiles"."role" = 'staff') = ("user_profiles"."unit_id" is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"by_user_id" uuid,
+	"action" text NOT NULL,
+	"unit_id" uuid,
+	"service_type_id" uuid,
+	"user_id" uuid,
+	"changes" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "bookings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"protocol" text NOT NULL,
@@ -292,6 +303,13 @@ CREATE TABLE "closures" (
 	CONSTRAINT "closures_order" CHECK ("closures"."from_local" < "closures"."to_local")
 );
 --> statement-breakpoint
+CREATE TABLE "past_capacities" (
+	"unit_id" uuid NOT NULL,
+	"until" date NOT NULL,
+	"capacity" jsonb NOT NULL,
+	CONSTRAINT "past_capacities_unit_id_until_pk" PRIMARY KEY("unit_id","until")
+);
+--> statement-breakpoint
 CREATE TABLE "service_types" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -324,6 +342,10 @@ CREATE TABLE "units" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_user_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user_profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_profiles" ADD CONSTRAINT "user_profiles_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_by_user_id_user_profiles_id_fk" FOREIGN KEY ("by_user_id") REFERENCES "public"."user_profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_service_type_id_service_types_id_fk" FOREIGN KEY ("service_type_id") REFERENCES "public"."service_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_user_id_user_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."user_profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_owner_id_user_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."user_profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_guest_id_guests_id_fk" FOREIGN KEY ("guest_id") REFERENCES "public"."guests"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_motorcycle_id_motorcycles_id_fk" FOREIGN KEY ("motorcycle_id") REFERENCES "public"."motorcycles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -357,10 +379,13 @@ ALTER TABLE "extra_work" ADD CONSTRAINT "extra_work_answered_by_user_id_user_pro
 ALTER TABLE "status_events" ADD CONSTRAINT "status_events_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "status_events" ADD CONSTRAINT "status_events_by_user_id_user_profiles_id_fk" FOREIGN KEY ("by_user_id") REFERENCES "public"."user_profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closures" ADD CONSTRAINT "closures_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "past_capacities" ADD CONSTRAINT "past_capacities_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "attempts_by_expiry" ON "attempts" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "user_profiles_team" ON "user_profiles" USING btree (lower(left("name", 40)),"id") WHERE "user_profiles"."role" <> 'owner';--> statement-breakpoint
+CREATE INDEX "audit_entries_by_author" ON "audit_entries" USING btree ("by_user_id");--> statement-breakpoint
+CREATE INDEX "audit_entries_by_user" ON "audit_entries" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_one_active_per_motorcycle" ON "bookings" USING btree ("motorcycle_id") WHERE "bookings"."status" in ('scheduled', 'in_progress');--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_idempotency_key" ON "bookings" USING btree ("idempotency_key") WHERE "bookings"."idempotency_key" is not null;--> statement-breakpoint
 CREATE INDEX "bookings_active_by_day" ON "bookings" USING btree ("unit_id","local_date") WHERE "bookings"."status" in ('scheduled', 'in_progress');--> statement-breakpoint

@@ -1,6 +1,17 @@
 import type { WeeklyBreaks, WeeklyHours } from '@kickstand/domain';
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, primaryId, within } from './columns';
 
 export const units = pgTable(
@@ -29,6 +40,26 @@ export const units = pgTable(
   ],
 );
 export type UnitRow = typeof units.$inferSelect;
+
+/** What decides how many bookings a unit can take on a day. */
+export type Capacity = Pick<
+  UnitRow,
+  'timezone' | 'hours' | 'breaks' | 'slotMinutes' | 'capacityPerSlot' | 'active'
+>;
+
+/** Lets a report count the slots that a unit offered then, whatever its hours are now. */
+export const pastCapacities = pgTable(
+  'past_capacities',
+  {
+    unitId: uuid()
+      .notNull()
+      .references(() => units.id),
+    /** The first local date on which it no longer held. */
+    until: date().notNull(),
+    capacity: jsonb().$type<Capacity>().notNull(),
+  },
+  (past) => [primaryKey({ columns: [past.unitId, past.until] })],
+);
 
 export const serviceTypes = pgTable(
   'service_types',

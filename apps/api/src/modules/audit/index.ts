@@ -1,4 +1,5 @@
 import type { auditRoutes } from '@kickstand/contract';
 import type { Handlers } from '../../http/context';
+import { listAuditEntries } from './log';
 
-export const auditHandlers: Handlers<typeof auditRoutes> = {};
+export const auditHandlers: Handlers<typeof auditRoutes> = { listAuditEntries };

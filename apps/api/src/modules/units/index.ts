@@ -1,4 +1,11 @@
 import type { unitRoutes } from '@kickstand/contract';
 import type { Handlers } from '../../http/context';
+import { getUnit, listUnits } from './read';
+import { createUnit, updateUnit } from './write';
 
-export const unitHandlers: Handlers<typeof unitRoutes> = {};
+export const unitHandlers: Handlers<typeof unitRoutes> = {
+  listUnits,
+  getUnit,
+  createUnit,
+  updateUnit,
+};
