@@ -16,7 +16,8 @@ import { resetAsAdmin } from './reset-as-admin';
 const copiesFolder = (dataDir: string): string => join(dataDir, 'backups-under-way');
 
 const operations = {
-  resetAsAdmin: ({ database }: Services, email: string) => resetAsAdmin(database, email),
+  resetAsAdmin: ({ database, clock }: Services, email: string) =>
+    resetAsAdmin(database, email, clock.now()),
   /** Answers with a new data folder that holds a copy of the database. */
   async copyDatabase({ database, settings }: Services): Promise<string> {
     if (!isEmbedded(database)) throw new OperatorError('This server has no embedded database.');

@@ -1,3 +1,4 @@
+import { systemClock } from '../clock';
 import { appliedMigrations, pendingMigrations, readMigrations } from '../db/migrate';
 import { connectDatabase } from '../db/open';
 import { OperatorError } from '../operator-error';
@@ -13,7 +14,7 @@ async function resetDirectly(settings: Settings, email: string): Promise<string>
     if (pendingMigrations(readMigrations(), await appliedMigrations(database.db)).length > 0) {
       throw new OperatorError('The database is not up to date. Start this release on it first.');
     }
-    return await resetAsAdmin(database, email);
+    return await resetAsAdmin(database, email, systemClock.now());
   } finally {
     await database.close();
   }

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import * as v from 'valibot';
 import type { Database, Db } from '../db/database';
 import { users } from '../db/schema/accounts';
+import { recordAudit } from '../modules/audit/record';
 import { hashSecret } from '../modules/auth/hashing';
 import { replacePassword } from '../modules/auth/password';
 import { OperatorError } from '../operator-error';
@@ -15,13 +16,19 @@ async function noSuchAccount(db: Db): Promise<OperatorError> {
 }
 
 /** Makes an account an administrator and signs it out everywhere. Returns its new password. */
-export async function resetAsAdmin(database: Database, typedEmail: string): Promise<string> {
+export async function resetAsAdmin(
+  database: Database,
+  typedEmail: string,
+  now: Date,
+): Promise<string> {
   const email = v.parse(v.fallback(emailField, ''), typedEmail);
   const password = randomBytes(12).toString('hex');
   const passwordHash = await hashSecret(password);
   await database.transaction(async (tx) => {
-    if (!(await replacePassword(tx, email, passwordHash))) throw await noSuchAccount(tx);
-    await tx.update(users).set({ role: 'admin', unitId: null }).where(eq(users.email, email));
+    const user = await replacePassword(tx, email, passwordHash);
+    if (!user) throw await noSuchAccount(tx);
+    await tx.update(users).set({ role: 'admin', unitId: null }).where(eq(users.id, user.id));
+    await recordAudit({ now }, tx, { action: 'admin_recovered', subject: { userId: user.id } });
   });
   return password;
 }

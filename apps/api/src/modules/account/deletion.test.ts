@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { expect, onTestFinished } from 'vitest';
 import { users } from '../../db/schema/accounts';
+import { auditEntries } from '../../db/schema/audit';
 import { bookings } from '../../db/schema/bookings';
 import { motorcycles } from '../../db/schema/motorcycles';
 import { ratings } from '../../db/schema/ratings';
@@ -120,11 +121,11 @@ test('staff and administrators leave no trace either, and their work stays', asy
   await admin.api.updateUser({ params: workshop.staff, body: { unitId: (await make.unit()).id } });
   for (const person of [workshop.staff, admin]) {
     expect((await leave(person)).status).toBe(204);
-    for (const trace of [person.name, person.email])
+    for (const trace of [person.name, person.email, person.id])
       expect(await tablesHolding(db, trace)).toEqual([]);
   }
   expect((await rider.api.listBookings()).body.items).toHaveLength(3);
-  expect(await db.$count(statusEvents)).toBe(6);
+  expect([await db.$count(statusEvents), await db.$count(auditEntries)]).toEqual([6, 1]);
 });
 
 test('of administrators who all leave at once, one stays', async ({ make, db }) => {

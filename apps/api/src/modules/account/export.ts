@@ -4,6 +4,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import * as v from 'valibot';
 import type { Db } from '../../db/database';
 import { jsonRows } from '../../db/json-rows';
+import { auditEntries } from '../../db/schema/audit';
 import { bookings } from '../../db/schema/bookings';
 import { motorcycles } from '../../db/schema/motorcycles';
 import { devices, notices } from '../../db/schema/notices';
@@ -83,6 +84,16 @@ async function activityOf(db: Db, userId: string): Promise<object> {
   return { statusChanges, updates, extraWorkAnswers };
 }
 
+/** An administrator's changes to the person's role, and the changes that the person made as one. */
+async function auditOf(db: Db, userId: string): Promise<object> {
+  const entries = (person: PgColumn, fields: Columns): Promise<object[]> =>
+    db.select(fields).from(auditEntries).where(eq(person, userId)).orderBy(auditEntries.id);
+  return {
+    aboutMe: await entries(auditEntries.userId, columnsOf(auditEntries, 'at', 'action', 'changes')),
+    byMe: await entries(auditEntries.byUserId, columnsOf(auditEntries, 'at', 'action')),
+  };
+}
+
 export const exportMyData: Handler<'exportMyData'> = async (ctx) => {
   const { db, now } = ctx;
   const { id } = ctx.actor;
@@ -124,6 +135,7 @@ export const exportMyData: Handler<'exportMyData'> = async (ctx) => {
       .where(eq(notices.userId, id))
       .orderBy(notices.position),
     activity: await activityOf(db, id),
+    auditLog: await auditOf(db, id),
   };
   const filename = `kickstand-data-${now.toISOString().slice(0, 10)}.json`;
   return { content: JSON.stringify(data, null, 2), filename };

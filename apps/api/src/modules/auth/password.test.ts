@@ -89,8 +89,15 @@ test('the change form gives no extra guesses', async ({ api, make }) => {
 });
 
 test('recovering admin access lifts the limit too', async ({ api, make }) => {
-  const { email } = await make.admin();
+  const { id, email } = await make.admin();
   await lockOut(api, email);
-  const password = await resetAsAdmin(api.services.database, ` ${email.toUpperCase()} `);
-  expect((await signIn(api, email, password)).body.user.role).toBe('admin');
+  const password = await resetAsAdmin(
+    api.services.database,
+    ` ${email.toUpperCase()} `,
+    api.clock.now(),
+  );
+  const admin = callerWith(api, (await signIn(api, email, password)).body);
+  expect((await admin.listAuditEntries()).body.items).toMatchObject([
+    { action: 'admin_recovered', by: null, subject: { id } },
+  ]);
 });

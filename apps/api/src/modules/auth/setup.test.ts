@@ -1,5 +1,6 @@
 import { expect, onTestFinished } from 'vitest';
 import { users } from '../../db/schema/accounts';
+import { auditEntries } from '../../db/schema/audit';
 import { NEW_PASSWORD, signIn } from '../../testing/accounts';
 import { openTestApi, test } from '../../testing/api';
 import { pendingSetupToken } from './setup';
@@ -21,6 +22,7 @@ test('the printed token makes one administrator, even when it is used twice at o
   );
   expect(answers.map(({ status }) => status).sort()).toEqual([201, 409, 409]);
   expect(await db.select().from(users)).toMatchObject([{ role: 'admin' }]);
+  expect(await db.select().from(auditEntries)).toMatchObject([{ action: 'admin_set_up' }]);
   expect(await pendingSetupToken(api.services)).toBeUndefined();
   expect((await nobody.getSite()).body.needsSetup).toBe(false);
   expect((await setUp(api, token)).body.code).toBe('already_set_up');

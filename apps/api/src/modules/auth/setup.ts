@@ -4,6 +4,7 @@ import { secrets, sessions, users } from '../../db/schema/accounts';
 import type { Handler } from '../../http/context';
 import { Problem } from '../../http/problem';
 import type { Services } from '../../services';
+import { recordAudit } from '../audit/record';
 import { hasAdministrator, lockAdministrators } from './administrators';
 import { localeOf } from './client';
 import { limitNetwork } from './limits';
@@ -43,6 +44,10 @@ export const setup: Handler<'setup'> = async (ctx, { body: { token, name, email,
     );
     await endSessions(tx, eq(sessions.userId, user.id));
     await tx.delete(secrets).where(eq(secrets.name, SECRET_NAME));
+    await recordAudit({ now: ctx.now, actor: user }, tx, {
+      action: 'admin_set_up',
+      subject: { userId: user.id },
+    });
     return user;
   });
 };

@@ -6,6 +6,7 @@ import { bookings, isActiveStatus } from '../../db/schema/bookings';
 import { units } from '../../db/schema/units';
 import type { Handler } from '../../http/context';
 import { fieldProblem, found, Problem } from '../../http/problem';
+import { recordAudit } from '../audit/record';
 import { lockAdministrators, refuseIfLastAdministrator } from '../auth/administrators';
 import { lockUser } from '../auth/lookup';
 import { endStreams } from '../live/publish';
@@ -40,6 +41,12 @@ export const updateUser: Handler<'updateUser'> = (ctx, { params, body }) =>
     await refuseIfLastAdministrator(tx, user);
     if (user.role === 'owner') await refuseIfBooked(tx, user.id);
     await tx.update(users).set({ role, unitId }).where(eq(users.id, user.id));
+    await recordAudit(ctx, tx, {
+      action: 'user_changed',
+      subject: { userId: user.id },
+      before: { role: user.role, unitId: user.unitId },
+      after: { role, unitId },
+    });
     await endStreams(tx, { userId: user.id });
     return { ...user, role, unitId, unitName };
   });

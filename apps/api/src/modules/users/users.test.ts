@@ -71,6 +71,24 @@ test('hiring, moving and removing count from the next request, and end the live 
   }
 });
 
+test('a change is in the audit log and in the person’s download, and a repeat of it is not', async ({
+  make,
+}) => {
+  const [admin, rider, unit] = [await make.admin(), await make.rider(), await make.unit()];
+  for (const _ of [1, 2]) await assign(admin, rider, { role: 'staff', unitId: unit.id });
+  const changes = [
+    { field: 'role', from: 'owner', to: 'staff' },
+    { field: 'unitId', from: null, to: unit.id },
+  ];
+  expect((await admin.api.listAuditEntries()).body.items).toMatchObject([
+    { action: 'user_changed', by: { id: admin.id }, subject: { id: rider.id }, changes },
+  ]);
+  expect((await rider.api.exportMyData()).body.auditLog).toMatchObject({
+    aboutMe: [{ changes }],
+    byMe: [],
+  });
+});
+
 test('staff need a unit that exists', async ({ make }) => {
   const [admin, rider] = [await make.admin(), await make.rider()];
   for (const unitId of [undefined, null, randomUUID()]) {
