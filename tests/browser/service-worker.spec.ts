@@ -8,12 +8,9 @@ import { webFolder } from '../../apps/api/src/paths';
 import { createWebApp } from '../../apps/api/src/server/web';
 import { expect, test } from '../support/browser';
 import { onCleanUp, scratchFolder } from '../support/cleanup';
+import { untilKeptOffline } from '../support/offline';
 
 const WORKSHOP_STRINGS = /^\/assets\/(staff|admin)-/;
-
-async function untilControlled(page: Page): Promise<void> {
-  await expect.poll(() => page.evaluate(() => !!navigator.serviceWorker.controller)).toBe(true);
-}
 
 function keptPaths(page: Page): Promise<string[]> {
   return page.evaluate(async () => {
@@ -49,7 +46,7 @@ test('the app opens at any address once its server is gone, and keeps no API rep
   openAs,
 }) => {
   const page = await openAs(null);
-  await untilControlled(page);
+  await untilKeptOffline(page);
   const health = (): Promise<number | string> =>
     page.evaluate(() => fetch('/api/v1/health').then(({ status }) => status, String));
   expect(await health()).toBe(200);
@@ -59,7 +56,7 @@ test('the app opens at any address once its server is gone, and keeps no API rep
 
   await app.close();
   await page.goto('/bookings/any');
-  await expect(page.getByRole('button').first()).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   expect(await health()).toContain('Failed to fetch');
 });
 
@@ -68,7 +65,7 @@ test('a new release is fetched and offered, with the workshop’s screens where 
 }) => {
   const { url, release } = await serveCopy();
   const page = await openAs(null, url);
-  await untilControlled(page);
+  await untilKeptOffline(page);
   const workshopFiles = async (): Promise<number> =>
     (await keptPaths(page)).filter((path) => WORKSHOP_STRINGS.test(path)).length;
   await page.evaluate(() => navigator.serviceWorker.controller?.postMessage('workshop'));
