@@ -41,3 +41,15 @@ export const serviceTypeFields = {
   intervalMonths: v.nullish(wholeNumber(1, 240)),
   active: v.optional(v.boolean()),
 };
+
+/** Why a booking could no longer be made as it stands. */
+export const MISFIT_REASONS = [
+  'unit_inactive',
+  'service_not_offered',
+  'closed',
+  'off_grid',
+  'runs_past_closing',
+  'over_capacity',
+  'no_lift',
+] as const;
+export type MisfitReason = (typeof MISFIT_REASONS)[number];

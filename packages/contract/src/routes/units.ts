@@ -2,6 +2,7 @@ import { ROLES, WEEKDAYS } from '@kickstand/domain';
 import { unitFields } from '@kickstand/domain/unit';
 import * as v from 'valibot';
 import { optionalPaging } from '../catalogue';
+import { misfitsSchema } from '../misfits';
 import { defineRoutes } from '../route';
 import { id, page } from '../shapes';
 
@@ -63,5 +64,13 @@ export const unitRoutes = defineRoutes({
     access: ['admin'],
     body: unitChangeSchema,
     reply: unitSchema,
+  },
+  previewUnitChange: {
+    method: 'POST',
+    path: '/units/:id/preview',
+    summary: 'The bookings that would no longer fit after a change. Nothing is saved',
+    access: ['admin'],
+    body: unitChangeSchema,
+    reply: misfitsSchema,
   },
 });

@@ -1,4 +1,6 @@
 import type { reportRoutes } from '@kickstand/contract';
 import type { Handlers } from '../../http/context';
+import { exportReport } from './export';
+import { getReport } from './report';
 
-export const reportHandlers: Handlers<typeof reportRoutes> = {};
+export const reportHandlers: Handlers<typeof reportRoutes> = { getReport, exportReport };

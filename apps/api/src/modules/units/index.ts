@@ -1,5 +1,6 @@
 import type { unitRoutes } from '@kickstand/contract';
 import type { Handlers } from '../../http/context';
+import { previewUnitChange } from './misfits';
 import { getUnit, listUnits } from './read';
 import { createUnit, updateUnit } from './write';
 
@@ -8,4 +9,5 @@ export const unitHandlers: Handlers<typeof unitRoutes> = {
   getUnit,
   createUnit,
   updateUnit,
+  previewUnitChange,
 };
