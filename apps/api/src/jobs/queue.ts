@@ -71,8 +71,12 @@ async function install(database: Database): Promise<void> {
       supervise: false,
       schedule: false,
     });
-  const boss = await bossOn(database.db).start();
-  const existing = (await boss.getQueues()).map(({ name }) => name);
+  // Of two processes that create pg-boss's schema at the same time, one fails.
+  await database.longTransaction(async (tx) => {
+    await lockSchema(tx);
+    await bossOn(tx).start();
+  });
+  const existing = (await bossOn(database.db).getQueues()).map(({ name }) => name);
   if (QUEUES.every((name) => existing.includes(name))) return;
   // A queue is a table partition, and two processes that attach one at the same time deadlock.
   await database.longTransaction(async (tx) => {

@@ -86,18 +86,16 @@ async function generate({ make, db }) {
       completedAt: end ? new Date(end) : null,
     })),
   );
-  await db
-    .insert(ratings)
-    .values(
-      visits
-        .filter(({ ratedOn }) => ratedOn)
-        .map(({ id, unit, stars, end }) => ({
-          bookingId: id,
-          unitId: unit.id,
-          stars,
-          createdAt: new Date(end),
-        })),
-    );
+  await db.insert(ratings).values(
+    visits
+      .filter(({ ratedOn }) => ratedOn)
+      .map(({ id, unit, stars, end }) => ({
+        bookingId: id,
+        unitId: unit.id,
+        stars,
+        createdAt: new Date(end),
+      })),
+  );
   return { units, visits };
 }
 
