@@ -1,4 +1,5 @@
 import type { workshopRoutes } from '@kickstand/contract';
 import type { Handlers } from '../../http/context';
+import { getAgenda } from './agenda';
 
-export const workshopHandlers: Handlers<typeof workshopRoutes> = {};
+export const workshopHandlers: Handlers<typeof workshopRoutes> = { getAgenda };
