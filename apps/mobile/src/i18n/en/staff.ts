@@ -1,1 +1,16 @@
-export default {} as const;
+export default {
+  agenda: 'Unit Agenda',
+  booking: 'Booking',
+  date: 'Date',
+  empty: 'No bookings on this day.',
+  overdue: 'Overdue',
+  start: 'Start',
+  arrivalMileage: 'Mileage on arrival',
+  startOtherDay: 'This is booked for another day. Start it now?',
+  complete: 'Complete',
+  noShow: 'No-show',
+  cancelBooking: 'Cancel booking',
+  reason: 'Reason',
+  correctMileage: 'Correct mileage',
+  final: 'This cannot be undone.',
+} as const;

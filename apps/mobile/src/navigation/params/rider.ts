@@ -3,8 +3,18 @@ export type RiderTabs = {
   History: { motorcycleId?: string; status?: string } | undefined;
 };
 
+type OfMotorcycle = { motorcycleId: string };
+
 export type RiderScreens = {
+  AddMotorcycle: undefined;
   Motorcycle: { id: string };
-  Book: { motorcycleId: string; unitId?: string; serviceTypeId?: string };
+  EditMotorcycle: { id: string };
+  Book: OfMotorcycle;
+  BookMileage: OfMotorcycle;
+  BookService: OfMotorcycle;
+  BookTime: OfMotorcycle;
+  BookReview: OfMotorcycle;
+  Booked: { id: string };
   Booking: { id: string };
+  Rate: { id: string };
 };
