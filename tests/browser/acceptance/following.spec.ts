@@ -1,0 +1,86 @@
+import { expect, expectAccessible, test } from '../../support/browser';
+import { untilKeptOffline } from '../../support/offline';
+import { button, shown } from './steps';
+
+test('Illegal transition', async ({ make, openAs }) => {
+  const workshop = await make.workshop();
+  const { booking } = await make.completedBooking(workshop);
+  const answer = await workshop.staff.api.changeBookingStatus({
+    params: booking,
+    body: { toStatus: 'scheduled' },
+  });
+  expect([answer.status, answer.body.code]).toEqual([409, 'illegal_transition']);
+
+  const page = await openAs(workshop.staff, `/agenda/${booking.id}`);
+  await expect(shown(page, 'Completed')).toBeVisible();
+  await expect(button(page, 'Start')).toHaveCount(0);
+});
+
+test('Cancel window', async ({ make, openAs, setNow }) => {
+  const { rider, booking } = await make.booking(await make.workshop());
+  await setNow('2027-03-09T08:30:00Z');
+  const page = await openAs(rider, `/bookings/${booking.id}`);
+  await expect(button(page, 'Cancel booking')).toBeDisabled();
+  await expect(shown(page, /until 2 hours before/)).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('Rate once', async ({ make, openAs }) => {
+  const { rider, booking } = await make.completedBooking(await make.workshop());
+  const page = await openAs(rider, `/bookings/${booking.id}`);
+  await button(page, 'Rate service').click();
+  await page.getByRole('radio', { name: '4 stars' }).click();
+  await page.getByRole('textbox', { name: /Comment/ }).fill('Quick and tidy');
+  await expectAccessible(page);
+  await button(page, 'Submit').click();
+  await expect(shown(page, 'Thanks')).toBeVisible();
+  await expect(button(page, 'Edit rating')).toBeVisible();
+  await expect(button(page, 'Rate service')).toHaveCount(0);
+  expect((await rider.api.createRating({ params: booking, body: { stars: 5 } })).status).toBe(409);
+});
+
+test('Offline history', async ({ make, openAs }) => {
+  const { rider } = await make.completedBooking(await make.workshop());
+  const page = await openAs(rider, '/history');
+  await expect(shown(page, 'Oil change')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'ABC1D23' })).toBeVisible();
+  await expectAccessible(page);
+  await untilKeptOffline(page);
+
+  await page.context().setOffline(true);
+  await expect(shown(page, /Last updated/)).toBeVisible();
+  await expect(shown(page, 'Oil change')).toBeVisible();
+  await page.getByRole('tab', { name: 'My Motorcycles' }).click();
+  await expect(button(page, 'Book maintenance')).toBeDisabled();
+});
+
+test('Staff scope', async ({ make, openAs }) => {
+  const { booking } = await make.booking(await make.workshop());
+  const { staff } = await make.workshop({ name: 'Porto Workshop' });
+  expect((await staff.api.getBooking({ params: booking })).status).toBe(404);
+
+  const page = await openAs(staff, `/agenda/${booking.id}`);
+  await expect(shown(page, 'That could not be found.')).toBeVisible();
+  await expect(page.getByText(booking.protocol)).toHaveCount(0);
+});
+
+test('Start and notify', async ({ make, openAs, setNow }) => {
+  const workshop = await make.workshop();
+  const { rider, booking } = await make.booking(workshop);
+  await setNow('2027-03-09T09:55:00Z');
+  const phone = await openAs(rider, `/bookings/${booking.id}`);
+  await expect(shown(phone, 'Scheduled')).toBeVisible();
+
+  const counter = await openAs(workshop.staff);
+  const row = counter.getByRole('button', { name: /Oil change/ });
+  await expect(row).toContainText('ABC1D23');
+  await expectAccessible(counter);
+  await row.click();
+  await expect(shown(counter, 'Rita Moreira')).toBeVisible();
+  await expectAccessible(counter);
+  await button(counter, 'Start').click();
+  await button(counter.getByRole('dialog'), 'Start').click();
+
+  await expect(shown(phone, 'In progress')).toBeVisible({ timeout: 20_000 });
+  await expect(shown(phone, /9:55/)).toBeVisible();
+});
