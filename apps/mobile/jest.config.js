@@ -8,6 +8,7 @@ const SHIPPED_AS_SOURCE = [
   'expo',
   '@expo',
   'standard-navigation',
+  'country-to-currency',
 ];
 
 const project = (platform) => ({

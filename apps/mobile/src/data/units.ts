@@ -1,4 +1,5 @@
 import type { BodyOf, Unit } from '@kickstand/contract';
+import type { Misfits } from '@kickstand/contract/misfits';
 import { type UseQueryResult, useQuery, useQueryClient } from '@tanstack/react-query';
 import { api } from './core/api';
 import { withSaved } from './with-saved';
@@ -32,4 +33,8 @@ export function useSaveUnit(id?: string): (body: BodyOf<'createUnit'>) => Promis
     cache.invalidateQueries({ queryKey: key });
     return saved;
   };
+}
+
+export function previewUnitChange(id: string, body: BodyOf<'updateUnit'>): Promise<Misfits> {
+  return api.previewUnitChange({ params: { id }, body });
 }

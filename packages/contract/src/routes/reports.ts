@@ -2,7 +2,7 @@ import { BOOKING_SOURCES, BOOKING_STATUSES, dateField, idField } from '@kickstan
 import { REPORT_STEPS } from '@kickstand/domain/report';
 import * as v from 'valibot';
 import { defineRoutes } from '../route';
-import { id } from '../shapes';
+import { id, page, paging } from '../shapes';
 
 /** Null where there is nothing to divide by. */
 const ratio = v.nullable(v.number());
@@ -25,16 +25,16 @@ export type Figures = v.InferOutput<typeof figuresSchema>;
 
 const period = { from: v.string(), to: v.string() };
 
-const commentSchema = v.object({
+const reportedRatingSchema = v.object({
   id,
   localDate: v.string(),
   unitName: v.string(),
   protocol: v.string(),
   serviceName: v.string(),
   stars: v.number(),
-  comment: v.string(),
+  comment: v.nullable(v.string()),
 });
-export type ReportComment = v.InferOutput<typeof commentSchema>;
+export type ReportedRating = v.InferOutput<typeof reportedRatingSchema>;
 
 const reportSchema = v.object({
   ...period,
@@ -47,9 +47,17 @@ const reportSchema = v.object({
     /** Each band runs from the one before it. The last has no end. */
     spread: v.array(v.object({ underMinutes: v.nullable(v.number()), jobs: v.number() })),
   }),
-  latestComments: v.array(commentSchema),
+  latestComments: v.array(reportedRatingSchema),
 });
 export type Report = v.InferOutput<typeof reportSchema>;
+
+const ratingAverageSchema = v.object({
+  id,
+  name: v.string(),
+  ratings: v.number(),
+  averageStars: ratio,
+});
+export type RatingAverage = v.InferOutput<typeof ratingAverageSchema>;
 
 export const REPORT_TABLES = ['periods', 'units', 'comments'] as const;
 
@@ -77,5 +85,20 @@ export const reportRoutes = defineRoutes({
     access: ['admin'],
     query: v.object({ ...scope, table: v.optional(v.picklist(REPORT_TABLES), 'periods') }),
     download: 'text/csv',
+  },
+  listRatingAverages: {
+    method: 'GET',
+    path: '/report/ratings',
+    summary: 'Each unit’s average stars, over all time',
+    access: ['admin'],
+    reply: page(ratingAverageSchema),
+  },
+  listUnitRatings: {
+    method: 'GET',
+    path: '/report/ratings/:id',
+    summary: 'A unit’s ratings, newest first',
+    access: ['admin'],
+    query: v.object(paging),
+    reply: page(reportedRatingSchema),
   },
 });

@@ -1,4 +1,4 @@
-import type { ReportComment } from '@kickstand/contract';
+import type { ReportedRating } from '@kickstand/contract';
 import { addDays } from '@kickstand/domain';
 import { instantAt, wallClock } from '@kickstand/domain/scheduling/zone';
 import { and, desc, eq, gte, inArray, isNotNull, lt, or, type SQL, sql } from 'drizzle-orm';
@@ -65,13 +65,19 @@ export async function countRatings(db: Db, scope: Scope): Promise<Cell[]> {
     .groupBy(({ unitId, period }) => [unitId, period]);
 }
 
-/** Newest first. */
-export async function readComments(db: Db, scope: Scope, limit: number): Promise<ReportComment[]> {
+type DatedRating = ReportedRating & { createdAt: Date };
+
+/** Newest first. Only the page that is wanted is joined to its bookings. */
+export async function readRatings(
+  db: Db,
+  which: SQL | undefined,
+  limit: number,
+): Promise<DatedRating[]> {
   const latest = db
     .select({ id: ratings.id })
     .from(ratings)
     .innerJoin(units, eq(units.id, ratings.unitId))
-    .where(and(inScope(scope), isNotNull(ratings.comment)))
+    .where(which)
     .orderBy(desc(ratings.createdAt), desc(ratings.id))
     .limit(limit);
   const rows = await db
@@ -79,7 +85,7 @@ export async function readComments(db: Db, scope: Scope, limit: number): Promise
       id: ratings.id,
       createdAt: ratings.createdAt,
       stars: ratings.stars,
-      comment: sql<string>`${ratings.comment}`,
+      comment: ratings.comment,
       unitName: units.name,
       timezone: units.timezone,
       protocol: bookings.protocol,
@@ -90,5 +96,19 @@ export async function readComments(db: Db, scope: Scope, limit: number): Promise
     .innerJoin(bookings, eq(bookings.id, ratings.bookingId))
     .where(inArray(ratings.id, latest))
     .orderBy(desc(ratings.createdAt), desc(ratings.id));
-  return rows.map((row) => ({ ...row, ...wallClock(row.createdAt, row.timezone) }));
+  // Asking the zone is slow, so it is asked again only when the list passes that zone's midnight.
+  const dayIn: Record<string, { localDate: string; start: Date }> = {};
+  return rows.map(({ timezone, ...row }) => {
+    let day = dayIn[timezone];
+    if (!day || row.createdAt < day.start) {
+      const { localDate } = wallClock(row.createdAt, timezone);
+      day = { localDate, start: midnight(localDate, timezone) };
+      dayIn[timezone] = day;
+    }
+    return { ...row, localDate: day.localDate };
+  });
+}
+
+export function readComments(db: Db, scope: Scope, limit: number): Promise<ReportedRating[]> {
+  return readRatings(db, and(inScope(scope), isNotNull(ratings.comment)), limit);
 }

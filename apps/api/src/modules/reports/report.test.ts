@@ -78,3 +78,31 @@ test('a period that is reversed or too long is refused, and the calendar’s end
   expect((await ask('1000-01-01', '1000-01-02')).status).toBe(200);
   expect((await ask('2999-12-30', '2999-12-31')).status).toBe(200);
 });
+
+test('each unit has its average, and its ratings come newest first in pages', async ({ make }) => {
+  const workshop = await make.workshop();
+  await make.unit({ name: 'Braga' });
+  for (const stars of [2, 5]) {
+    const { booking } = await make.completedBooking(workshop);
+    const createdAt = new Date(`2027-03-1${stars}T23:30Z`);
+    await make.insert(ratings, {
+      bookingId: booking.id,
+      unitId: workshop.unit.id,
+      stars,
+      createdAt,
+    });
+  }
+  const { api } = await make.admin();
+  const list = async (query) => (await api.listUnitRatings({ params: workshop.unit, query })).body;
+
+  expect((await api.listRatingAverages()).body.items).toMatchObject([
+    { ratings: 2, averageStars: 3.5 },
+    { name: 'Braga', ratings: 0, averageStars: null },
+  ]);
+  expect((await list({})).items).toMatchObject([
+    { localDate: '2027-03-15' },
+    { localDate: '2027-03-12' },
+  ]);
+  const { nextCursor: cursor } = await list({ limit: 1 });
+  expect((await list({ cursor })).items).toMatchObject([{ stars: 2 }]);
+});

@@ -1,6 +1,6 @@
 import { daysBetween } from '@kickstand/domain';
 import { MAX_REPORT_DAYS, type Period, splitPeriod } from '@kickstand/domain/report';
-import { eq, type SQL } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from '../../db/database';
 import { type UnitRow, units } from '../../db/schema/units';
@@ -13,8 +13,8 @@ import { readUnit } from '../units/read';
 export interface Scope extends Period {
   readonly units: readonly UnitRow[];
   readonly periods: readonly Period[];
-  /** Keeps to the chosen unit, if one was chosen. */
-  covers(unitId: PgColumn): SQL | undefined;
+  /** Names the units even for the whole chain, since every index that helps begins with the unit. */
+  covers(unitId: PgColumn): SQL;
 }
 
 export async function readScope(db: Db, query: Input<'getReport'>['query']): Promise<Scope> {
@@ -23,11 +23,13 @@ export async function readScope(db: Db, query: Input<'getReport'>['query']): Pro
   if (daysBetween(from, to) >= MAX_REPORT_DAYS) {
     throw fieldProblem('to', { code: 'period_too_long', values: { max: MAX_REPORT_DAYS } });
   }
+  const covered = unitId ? [await readUnit(db, unitId)] : await db.select().from(units);
+  const ids = sql.param(covered.map(({ id }) => id));
   return {
     from,
     to,
-    units: unitId ? [await readUnit(db, unitId)] : (await db.select().from(units)).sort(byName),
+    units: covered.sort(byName),
     periods: splitPeriod(query),
-    covers: (column) => (unitId ? eq(column, unitId) : undefined),
+    covers: (column) => sql`${column} = any(${ids}::uuid[])`,
   };
 }

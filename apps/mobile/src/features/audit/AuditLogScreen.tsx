@@ -1,0 +1,61 @@
+import type { AuditEntry } from '@kickstand/contract';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAuditLog } from '../../data/audit';
+import { useFormat } from '../../i18n/use-format';
+import { useRefreshOnReturn } from '../../navigation/use-refresh-on-return';
+import { EmptyState } from '../../ui/EmptyState';
+import { ListScreen } from '../../ui/ListScreen';
+import { Row } from '../../ui/Row';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { type ChangeLine, useChangeLines } from './use-change-lines';
+
+export default function AuditLogScreen(): ReactElement {
+  const { t } = useTranslation('admin');
+  const query = useAuditLog();
+  const linesOf = useChangeLines();
+  useRefreshOnReturn(query);
+  return (
+    <ListScreen
+      query={query}
+      items={query.data}
+      keyOf={({ id }) => String(id)}
+      renderItem={(entry) => <Entry entry={entry} lines={linesOf(entry)} />}
+      empty={
+        <EmptyState
+          icon={ScrollText}
+          title={t('audit.emptyTitle')}
+          message={t('audit.emptyMessage')}
+        />
+      }
+    />
+  );
+}
+
+function Entry({ entry, lines }: { entry: AuditEntry; lines: ChangeLine[] }): ReactElement {
+  const { t } = useTranslation('admin');
+  const format = useFormat();
+  const { action, subject, by, at } = entry;
+  const isByNobody = action === 'admin_recovered' || action === 'admin_set_up';
+  const author = by?.name ?? (isByNobody ? undefined : t('audit.deletedAccount'));
+  return (
+    <Row
+      title={t(`audit.action.${action}`, { name: subject?.name ?? t('audit.deletedAccount') })}
+      subtitle={[format.instant(at), author].filter(Boolean).join(' · ')}
+    >
+      {lines.length > 0 && (
+        <Stack gap="xs" style={{ paddingTop: space.xs }}>
+          {lines.map(({ label, text }) => (
+            <Text key={label} preset="caption">
+              <Text preset="caption" ink="muted">{`${label}: `}</Text>
+              {text}
+            </Text>
+          ))}
+        </Stack>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,146 @@
+import { type QueryOf, REPORT_TABLES } from '@kickstand/contract';
+import { addDays, isCalendarDate } from '@kickstand/domain';
+import Download from 'lucide-react-native/icons/download';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../data/core/clock';
+import { useWrite } from '../../data/core/use-write';
+import { saveReport, useReport } from '../../data/reports';
+import { useUnits } from '../../data/units';
+import { deviceDate } from '../../i18n/calendar';
+import type { ScreenProps } from '../../navigation/routes';
+import { useGo } from '../../navigation/use-go';
+import { useRefreshOnReturn } from '../../navigation/use-refresh-on-return';
+import { Button } from '../../ui/Button';
+import { RowGroup } from '../../ui/Card';
+import { Chips } from '../../ui/Chips';
+import { DatePicker } from '../../ui/fields/DateField';
+import { Select } from '../../ui/fields/SelectField';
+import { QueryState } from '../../ui/QueryState';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { Inline, Stack } from '../../ui/Stack';
+import { useIsWide } from '../../ui/theme';
+import { RatingRow } from './RatingRow';
+import { Headlines, ReportCharts } from './ReportCharts';
+
+const RECENT_DAYS = [30, 90, 365];
+const ALL_UNITS = 'all';
+
+function dateOr(fallback: string, fromUrl = ''): string {
+  return isCalendarDate(fromUrl) ? fromUrl : fallback;
+}
+
+export default function ReportsScreen({ params }: ScreenProps<'Reports'>): ReactElement {
+  const { t } = useTranslation('admin');
+  const go = useGo();
+  const { data: units = [] } = useUnits();
+  const now = useNow();
+  const unitId = params?.unitId;
+  const today = units.find(({ id }) => id === unitId)?.today ?? deviceDate(now);
+  const since = (days: number): string => addDays(today, 1 - days);
+  const [from, to] = [dateOr(since(30), params?.from), dateOr(today, params?.to)];
+  const query = useReport({ unitId, from, to });
+  useRefreshOnReturn(query);
+  const unitOptions = [
+    { value: ALL_UNITS, label: t('reports.allUnits') },
+    ...units.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  const recent = RECENT_DAYS.map((days) => ({
+    value: since(days),
+    label: t('reports.lastDays', { days }),
+  }));
+  return (
+    <Screen query={query} width="wide">
+      {!useIsWide() && <OtherTabs />}
+      <Inline wrap gap="md" align="flex-end">
+        <Stack style={{ flexGrow: 2, flexBasis: 240 }}>
+          <Select
+            label={t('units.one')}
+            options={unitOptions}
+            value={unitId ?? ALL_UNITS}
+            onChange={(id) => go.setParams({ unitId: id === ALL_UNITS ? undefined : id })}
+          />
+        </Stack>
+        <Stack style={{ flexGrow: 1, flexBasis: 150 }}>
+          <DatePicker
+            label={t('firstDay')}
+            today={today}
+            max={to}
+            value={from}
+            onChange={(date) => go.setParams({ from: date })}
+          />
+        </Stack>
+        <Stack style={{ flexGrow: 1, flexBasis: 150 }}>
+          <DatePicker
+            label={t('lastDay')}
+            today={today}
+            min={from}
+            value={to}
+            onChange={(date) => go.setParams({ to: date })}
+          />
+        </Stack>
+        <Chips
+          label={t('reports.period')}
+          options={recent}
+          value={to === today ? from : ''}
+          onChange={(date) => go.setParams({ from: date, to: undefined })}
+        />
+      </Inline>
+      <QueryState query={query}>
+        {(report) => (
+          <>
+            <Headlines report={report} />
+            <ReportCharts report={report} />
+            {report.latestComments.length > 0 && (
+              <Section title={t('reports.comments')}>
+                <RowGroup>
+                  {report.latestComments.map((rating) => (
+                    <RatingRow key={rating.id} rating={rating} />
+                  ))}
+                </RowGroup>
+              </Section>
+            )}
+            <Section title={t('reports.export')}>
+              <Inline wrap>
+                {REPORT_TABLES.map((table) => (
+                  <Export key={table} {...{ table, unitId, from, to }} />
+                ))}
+              </Inline>
+            </Section>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function Export(
+  query: QueryOf<'getReport'> & { table: (typeof REPORT_TABLES)[number] },
+): ReactElement {
+  const { t } = useTranslation('admin');
+  const { table, from, to } = query;
+  const { run, busy } = useWrite(() => saveReport(query, `report-${table}-${from}-${to}.csv`));
+  return (
+    <Button
+      needsConnection
+      icon={Download}
+      label={t(`reports.table.${table}`)}
+      busy={busy}
+      onPress={run}
+    />
+  );
+}
+
+/** The bottom bar has no room for these. */
+function OtherTabs(): ReactElement {
+  const { t } = useTranslation('admin');
+  const go = useGo();
+  return (
+    <Inline wrap>
+      <Button label={t('ratings.title')} onPress={() => go.tab('Ratings')} />
+      <Button label={t('audit.title')} onPress={() => go.tab('AuditLog')} />
+      <Button label={t('system.title')} onPress={() => go.tab('System')} />
+    </Inline>
+  );
+}

@@ -1,0 +1,94 @@
+import { readFile } from 'node:fs/promises';
+import { ratings } from '../../apps/api/src/db/schema/ratings';
+import { DESKTOP, expect, expectAccessible, test } from '../support/browser';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const box = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+test('an administrator adds a unit and a service, which a rider can then book', async ({
+  make,
+  openAs,
+}) => {
+  const page = await openAs(await make.admin(), '/units');
+  await expect(page.getByText('No units yet')).toBeVisible();
+  await expectAccessible(page, 'units-empty');
+  await button(page, 'Add unit').click();
+  await box(page, 'Name').fill('Porto');
+  await box(page, 'Address').fill('Rua Nova 4');
+  await box(page, 'City').fill('Porto');
+  await box(page, 'Monday closes').fill('18');
+  await button(page, 'Add a break on Monday').click();
+  await button(page, 'Copy Monday to all open days').click();
+  await expectAccessible(page, 'unit-form');
+  await button(page, 'Save').click();
+  await page.getByRole('button', { name: /Add a service type/ }).click();
+  await button(page, 'Add service type').click();
+  await box(page, 'Name').fill('Tyres');
+  await expectAccessible(page, 'service-type');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('button', { name: /Tyres/ })).toBeVisible();
+
+  const rider = await make.rider();
+  const [unit] = (await rider.api.listUnits()).body.items;
+  const [service] = (await rider.api.listServiceTypes()).body.items;
+  expect(unit).toMatchObject({ currency: 'EUR', breaks: { fri: [['12:00', '13:00']] } });
+  const startsAt = make.slot(unit, '17:00');
+  const { booking } = await make.booking({ unit, service, staff: rider }, { rider, startsAt });
+  expect(booking.serviceName).toBe('Tyres');
+});
+
+test('earlier closing and a closure show the booking that they hit first', async ({
+  make,
+  openAs,
+}) => {
+  const workshop = await make.workshop();
+  const { unit, staff } = workshop;
+  const { booking } = await make.booking(workshop, { startsAt: make.slot(unit, '16:00') });
+  const page = await openAs(await make.admin(), `/units?id=${unit.id}`, { viewport: DESKTOP });
+  await box(page, 'Tuesday closes').fill('15:00');
+  await button(page, 'Save').click();
+  await expect(page.getByText(booking.protocol)).toBeVisible();
+  await expectAccessible(page, 'misfits');
+  await button(page, 'Save anyway').click();
+  await expect(page.getByText(/Tue 0?8:00–15:00/)).toBeVisible();
+  expect((await staff.api.getBooking({ params: booking })).body.status).toBe('scheduled');
+
+  await button(page, 'Closures').click();
+  await button(page, 'Add closure').click();
+  await page.getByRole('button', { name: /First day/ }).click();
+  await page.getByRole('radio', { name: /\b9 March/ }).click();
+  await box(page, 'Reason').fill('Training');
+  await expectAccessible(page, 'new-closure');
+  await button(page, 'Close the unit').click();
+  await button(page, 'Close anyway').click();
+  await expect(page.getByText('1 booking to move or cancel')).toBeVisible();
+  await expectAccessible(page, 'closures');
+
+  await page.goto('/audit-log');
+  await expect(page.getByText('Closure added: Alfama Workshop')).toBeVisible();
+  await expectAccessible(page, 'audit');
+});
+
+test('reports and ratings show a finished job, and export it', async ({ app, make, openAs }) => {
+  const workshop = await make.workshop();
+  const { booking } = await make.completedBooking(workshop, {
+    startsAt: make.slot(workshop.unit, '15:00', 0),
+  });
+  const rating = { bookingId: booking.id, unitId: workshop.unit.id, stars: 4, comment: 'Quick' };
+  await make.insert(ratings, { ...rating, createdAt: app.clock.now() });
+  const page = await openAs(await make.admin(), '/reports', { viewport: DESKTOP });
+  await expect(page.getByText('Quick')).toBeVisible();
+  await expectAccessible(page, 'reports');
+  const download = page.waitForEvent('download');
+  await button(page, 'Figures by unit').click();
+  const csv = await readFile(await (await download).path(), 'utf8');
+  expect(csv).toContain('"Alfama Workshop","2027-02-07","2027-03-08",1,1,');
+
+  await page.goto('/ratings');
+  await page.getByRole('button', { name: /1 rating/ }).click();
+  await expect(page.getByText('Quick')).toBeVisible();
+  await expectAccessible(page, 'ratings');
+  await page.goto('/system');
+  await expect(page.getByText('Push notifications')).toBeVisible();
+  await expectAccessible(page, 'system');
+});
