@@ -64,6 +64,11 @@ test('earlier closing and a closure show the booking that they hit first', async
   await expect(page.getByText('1 booking to move or cancel')).toBeVisible();
   await expectAccessible(page, 'closures');
 
+  const counter = await openAs(staff);
+  await counter.getByRole('tab', { name: 'Closures' }).click();
+  await counter.getByRole('button', { name: /Closed then/ }).click();
+  await expect(counter).toHaveURL(new RegExp(booking.id));
+
   await page.goto('/audit-log');
   await expect(page.getByText('Closure added: Alfama Workshop')).toBeVisible();
   await expectAccessible(page, 'audit');

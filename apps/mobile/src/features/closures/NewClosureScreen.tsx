@@ -61,7 +61,7 @@ function ClosureForm({ unit }: { unit: Unit }): ReactElement {
     save: useAddClosure(unit.id),
     onSuccess() {
       toast.success(t('closures.added'));
-      go.backTo('Closures', { unitId: unit.id });
+      go.back();
     },
   });
   const [allDay, from] = useWatch({ control: form.control, name: ['allDay', 'from'] });

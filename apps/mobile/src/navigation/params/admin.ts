@@ -8,6 +8,7 @@ export type AdminTabs = {
   Ratings: Chosen;
   AuditLog: undefined;
   System: undefined;
+  OwnClosures: undefined;
 };
 
 export type AdminScreens = {

@@ -1,4 +1,5 @@
 import Activity from 'lucide-react-native/icons/activity';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Star from 'lucide-react-native/icons/star';
@@ -8,6 +9,15 @@ import type { Area } from '../area';
 
 export const admin: Area = {
   tabs: [
+    {
+      name: 'OwnClosures',
+      path: 'closures',
+      for: ['staff'],
+      order: 40,
+      icon: CalendarOff,
+      title: (t) => t('admin:closures.title'),
+      load: () => import('../../features/closures/OwnClosuresScreen'),
+    },
     {
       name: 'Units',
       path: 'units',
