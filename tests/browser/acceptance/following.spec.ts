@@ -69,6 +69,7 @@ test('Start and notify', async ({ make, openAs, setNow }) => {
   const { rider, booking } = await make.booking(workshop);
   await setNow('2027-03-09T09:55:00Z');
   const phone = await openAs(rider, `/bookings/${booking.id}`);
+  await phone.waitForResponse(/\/events/);
   await expect(shown(phone, 'Scheduled')).toBeVisible();
 
   const counter = await openAs(workshop.staff);
@@ -81,6 +82,26 @@ test('Start and notify', async ({ make, openAs, setNow }) => {
   await button(counter, 'Start').click();
   await button(counter.getByRole('dialog'), 'Start').click();
 
-  await expect(shown(phone, 'In progress')).toBeVisible({ timeout: 20_000 });
+  await expect(shown(phone, /Service update/)).toBeVisible();
+  await expect(shown(phone, /^In progress$/)).toBeVisible();
   await expect(shown(phone, /9:55/)).toBeVisible();
+});
+
+test('with no stream, polling still brings the new status', async ({ make, openAs }) => {
+  const workshop = await make.workshop();
+  const { rider, booking } = await make.booking(workshop);
+  const page = await openAs(rider, '/', { serviceWorkers: 'block' });
+  await page.route(/\/events/, (route) => route.abort());
+  await page.goto(`/bookings/${booking.id}`);
+  await expect(button(page, 'Add to calendar')).toBeVisible();
+  await make.changeStatus(workshop.staff, booking, { toStatus: 'in_progress' });
+  await expect(shown(page, /^In progress$/)).toBeVisible({ timeout: 30_000 });
+});
+
+test('the inbox counts what is unread until it is opened', async ({ make, openAs }) => {
+  const { rider } = await make.booking(await make.workshop());
+  const page = await openAs(rider);
+  await page.getByRole('tab', { name: /1 new/ }).click();
+  await expect(page.getByRole('tab', { name: 'Inbox', exact: true })).toBeVisible();
+  await expectAccessible(page);
 });

@@ -56,3 +56,6 @@ jest.mock('expo-notifications', () => {
     addNotificationResponseReceivedListener: jest.fn(subscribe),
   };
 });
+
+// Tests answer through the axios adapter, so the event stream finds no server.
+jest.mock('expo/fetch', () => ({ fetch: () => Promise.reject(new Error('No stream')) }));

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBooking } from '../../data/bookings';
+import { useAskForPush } from '../../data/devices';
 import { useFormat } from '../../i18n/use-format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/use-go';
@@ -14,6 +15,7 @@ export default function BookedScreen({ params }: ScreenProps<'Booked'>): ReactEl
   const { t } = useTranslation('rider');
   const go = useGo();
   const format = useFormat();
+  useAskForPush();
   return (
     <Screen
       footer={

@@ -3,6 +3,7 @@ import { canEditRating, isActive, isInCancelWindow } from '@kickstand/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBooking, useBookingWrites } from '../../data/bookings';
+import { useAddToCalendar } from '../../data/calendar';
 import { useNow } from '../../data/core/clock';
 import { useWrite } from '../../data/core/use-write';
 import { describe } from '../../i18n/problems';
@@ -49,6 +50,12 @@ function CancelButton({ booking }: { booking: BookingDetail }): ReactElement {
   );
 }
 
+function CalendarButton({ booking }: { booking: BookingDetail }): ReactElement {
+  const { t } = useTranslation('rider');
+  const { run, busy } = useAddToCalendar(booking);
+  return <Button label={t('addToCalendar')} needsConnection busy={busy} onPress={() => run()} />;
+}
+
 function RatingActions({ booking: { id, rating } }: { booking: BookingDetail }): ReactElement {
   const { t } = useTranslation('rider');
   const go = useGo();
@@ -79,6 +86,7 @@ export default function BookingScreen({ params }: ScreenProps<'Booking'>): React
             {isDenied && isActive(booking.status) && (
               <Banner tone="info" message={t('notificationsOff')} />
             )}
+            {booking.status === 'scheduled' && <CalendarButton booking={booking} />}
             {booking.status === 'scheduled' && <CancelButton booking={booking} />}
             {booking.status === 'completed' && <RatingActions booking={booking} />}
           </>

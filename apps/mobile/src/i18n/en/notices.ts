@@ -1,1 +1,5 @@
-export default {} as const;
+export default {
+  inbox: 'Inbox',
+  empty: 'News of your bookings will appear here.',
+  channel: 'Service updates',
+} as const;

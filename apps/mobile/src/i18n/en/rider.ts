@@ -33,6 +33,7 @@ export default {
   tooLateToCancel: 'This starts in under 2 hours, so you will not be able to cancel it.',
   booked: 'You are booked',
   booking: 'Booking',
+  addToCalendar: 'Add to calendar',
   cancelBooking: 'Cancel booking',
   keepBooking: 'Keep it',
   callUnit: 'Call the unit on {{phone}}.',

@@ -36,6 +36,7 @@ export default {
   tooLateToCancel: 'Começa em menos de 2 horas, então não será possível cancelar.',
   booked: 'Agendamento feito',
   booking: 'Agendamento',
+  addToCalendar: 'Adicionar ao calendário',
   cancelBooking: 'Cancelar agendamento',
   keepBooking: 'Manter',
   callUnit: 'Ligue para a unidade: {{phone}}.',
