@@ -1,6 +1,6 @@
 import { expect, expectAccessible, test } from '../../support/browser';
 import { untilKeptOffline } from '../../support/offline';
-import { button, shown } from './steps';
+import { button, reloadUntilLive, shown } from './steps';
 
 test('Illegal transition', async ({ make, openAs }) => {
   const workshop = await make.workshop();
@@ -69,7 +69,7 @@ test('Start and notify', async ({ make, openAs, setNow }) => {
   const { rider, booking } = await make.booking(workshop);
   await setNow('2027-03-09T09:55:00Z');
   const phone = await openAs(rider, `/bookings/${booking.id}`);
-  await phone.waitForResponse(/\/events/);
+  await reloadUntilLive(phone);
   await expect(shown(phone, 'Scheduled')).toBeVisible();
 
   const counter = await openAs(workshop.staff);
@@ -104,4 +104,30 @@ test('the inbox counts what is unread until it is opened', async ({ make, openAs
   await page.getByRole('tab', { name: /1 new/ }).click();
   await expect(page.getByRole('tab', { name: 'Inbox', exact: true })).toBeVisible();
   await expectAccessible(page);
+});
+
+test('Start and notify, by the push alone', async ({ make, openAs }) => {
+  const workshop = await make.workshop();
+  const { rider, booking } = await make.booking(workshop);
+  const page = await openAs(rider, `/bookings/${booking.id}`);
+  await page.addInitScript(() => {
+    // No polling, and a stream that lets only pushes through.
+    const { setInterval, fetch } = window;
+    window.setInterval = (task, ms) => (ms === 15_000 ? 0 : setInterval(task, ms));
+    window.fetch = async (url, init) => {
+      const reply = await fetch(url, init);
+      if (!String(url).includes('/events')) return reply;
+      const onlyPushes = new TransformStream({
+        transform: (text, out) => out.enqueue(text.replace(/^data: \{"type":"(?!push).*$/gm, ':')),
+      });
+      const text = reply.body.pipeThrough(new TextDecoderStream()).pipeThrough(onlyPushes);
+      return new Response(text.pipeThrough(new TextEncoderStream()), reply);
+    };
+  });
+  await reloadUntilLive(page);
+  await expect(button(page, 'Cancel booking')).toBeVisible();
+
+  await make.changeStatus(workshop.staff, booking, { toStatus: 'in_progress' });
+  await expect(shown(page, /Service update/)).toBeVisible();
+  await expect(shown(page, /^In progress$/)).toBeVisible();
 });

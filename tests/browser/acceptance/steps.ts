@@ -31,3 +31,10 @@ export async function openTomorrow(page) {
 }
 
 export const timeOption = (page, time) => page.getByRole('radio', { name: time, exact: true });
+
+/** A stream that is already open cannot be waited for, so this starts the page afresh. */
+export async function reloadUntilLive(page) {
+  await expect(shown(page, 'Scheduled')).toBeVisible();
+  await page.reload({ waitUntil: 'commit' });
+  await page.waitForResponse(/\/events/);
+}

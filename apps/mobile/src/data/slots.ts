@@ -3,11 +3,9 @@ import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { api } from './core/api';
 import { transient } from './core/cache';
 
-const live = { ...transient, staleTime: 0 };
-
 export function useAvailability(id: string, serviceTypeId: string): UseQueryResult<CalendarDay[]> {
   return useQuery({
-    ...live,
+    ...transient,
     queryKey: ['slots', id, serviceTypeId],
     queryFn: async ({ signal }) =>
       (await api.getAvailability({ params: { id }, query: { serviceTypeId }, signal })).items,
@@ -16,7 +14,7 @@ export function useAvailability(id: string, serviceTypeId: string): UseQueryResu
 
 export function useSlots(id: string, query: QueryOf<'listSlots'>): UseQueryResult<Slot[]> {
   return useQuery({
-    ...live,
+    ...transient,
     queryKey: ['slots', id, query],
     queryFn: async ({ signal }) => (await api.listSlots({ params: { id }, query, signal })).items,
   });
