@@ -1,0 +1,18 @@
+import { readSettings } from '../apps/api/src/settings';
+import { DEMO_PASSWORD, DEMO_SIGN_INS, seedDemo } from './lib/demo-chain';
+import { launch } from './lib/launch';
+
+// Whatever this shell has set, sample data must reach no real database, mailbox or phone.
+Object.assign(process.env, {
+  DATA_DIR: 'data-demo',
+  DATABASE_URL: '',
+  DATABASE_LISTEN_URL: '',
+  PUBLIC_URL: '',
+  SMTP_URL: '',
+  PUSH: 'local',
+});
+
+await seedDemo(readSettings(process.env));
+console.log(`Sign in with the password "${DEMO_PASSWORD}":`);
+for (const [role, email] of Object.entries(DEMO_SIGN_INS)) console.log(`  ${role}: ${email}`);
+await launch();
