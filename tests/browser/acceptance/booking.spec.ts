@@ -1,3 +1,4 @@
+import { everyDay } from '../../../apps/api/src/testing/fixtures';
 import { expect, expectAccessible, test } from '../../support/browser';
 import {
   button,
@@ -125,4 +126,37 @@ test('a confirm whose reply was lost books once, even after a restart', async ({
   await button(page, 'Confirm').click();
   await expect(shown(page, 'MNT-270308-0001')).toBeVisible();
   expect((await rider.api.listBookings()).body.items).toHaveLength(1);
+});
+
+test('a returning rider books in six taps with no typing', async ({ make, openAs }) => {
+  const { rider } = await make.completedBooking(await make.workshop());
+  const page = await openAs(rider);
+  const taps = [
+    button(page, 'Book maintenance'),
+    page.getByRole('button', { name: /Alfama Workshop/ }),
+    button(page, 'Continue'),
+    page.getByRole('button', { name: /Oil change/ }),
+    timeOption(page, '15:00'),
+    button(page, 'Confirm'),
+  ];
+  for (const target of taps) {
+    await expect(target).toBeVisible();
+    await expectAccessible(page);
+    await target.click();
+  }
+  await expect(shown(page, 'MNT-270308-0002')).toBeVisible();
+});
+
+test('a rider in Chicago gets a Lisbon unit’s own days and times, labelled', async ({
+  make,
+  openAs,
+}) => {
+  await make.workshop({ hours: { ...everyDay(['08:00', '17:00']), sat: null, sun: null } });
+  const page = await openAs((await riderWithBike(make)).rider, '/', {
+    timezoneId: 'America/Chicago',
+  });
+  await openTomorrow(page);
+  await expect(shown(page, /Lisbon time/)).toBeVisible();
+  await expect(page.getByRole('radio', { name: /Friday.* 12 March/ })).toBeEnabled();
+  await expect(page.getByRole('radio', { name: /Sunday.* 14 March/ })).toBeDisabled();
 });

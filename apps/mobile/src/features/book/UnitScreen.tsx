@@ -1,8 +1,8 @@
 import type { Unit } from '@kickstand/contract';
-import { WEEKDAYS } from '@kickstand/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnits } from '../../data/units';
+import { describeWeek } from '../../i18n/hours';
 import { useFormat } from '../../i18n/use-format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/use-go';
@@ -23,11 +23,6 @@ export default function UnitScreen({ params }: ScreenProps<'Book'>): ReactElemen
     update({ unit, slot: unit.id === draft.unit?.id ? draft.slot : undefined });
     go.to('BookMileage', params);
   };
-  const hoursOf = (unit: Unit): string =>
-    WEEKDAYS.flatMap((day) => {
-      const range = unit.hours[day]?.map((time) => format.time(time)).join('–');
-      return range ? [`${format.weekday(day)} ${range}`] : [];
-    }).join(' · ');
   return (
     <Step step={1} title={t('unit')}>
       <QueryState query={useUnits()}>
@@ -45,7 +40,7 @@ export default function UnitScreen({ params }: ScreenProps<'Book'>): ReactElemen
                   onPress={() => choose(unit)}
                 >
                   <Text preset="caption" ink="muted">
-                    {hoursOf(unit)}
+                    {describeWeek(format, unit.hours)}
                   </Text>
                 </Row>
               ))}
