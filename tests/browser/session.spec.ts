@@ -63,8 +63,16 @@ test('a draft waits through an expired sign-in for the same account', async ({
   const page = await openAs(rider, '/profile');
   await button(page, 'Edit name').click();
   await nameBox(page).fill('Rita M. Sousa');
-  await app.db.delete(sessions).where(eq(sessions.userId, rider.id));
+  // Ended as the save leaves: any sooner, and a background read could find out first.
+  await page.route('**/api/v1/me', async (route) => {
+    if (route.request().method() === 'PATCH') {
+      await app.db.delete(sessions).where(eq(sessions.userId, rider.id));
+    }
+    await route.continue();
+  });
   await button(page, 'Save').click();
+  await expect(page.getByText(/no administrator yet/)).toBeVisible();
+  await page.unrouteAll({ behavior: 'wait' });
   await expect(page.getByText(/Your sign-in has ended/)).toBeVisible();
 
   await signIn(page, rider.email);

@@ -69,7 +69,8 @@ export default function SignInScreen(): ReactElement {
   return (
     <Entrance first title={t('signIn.title')} actions={actions}>
       <Stack gap="lg">
-        {!obstacle && <Banner message={needsSetup ? t('setup.pending') : notice} />}
+        {!obstacle && <Banner message={notice} />}
+        {needsSetup && <Banner message={t('setup.pending')} />}
         <EmailField form={form} name="email" label={t('field.email')} />
         <Stack gap="xs">
           <PasswordField
