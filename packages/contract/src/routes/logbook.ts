@@ -1,6 +1,6 @@
 import { MAX_MILEAGE_KM, mileageField, wholeNumber } from '@kickstand/domain';
 import { entrySchema } from '@kickstand/domain/logbook';
-import { IMPORT_MAX_BYTES } from '@kickstand/domain/logbookImport';
+import { IMPORT_MAX_BYTES } from '@kickstand/domain/logbook-import';
 import * as v from 'valibot';
 import {
   logbookLineSchema,
@@ -8,12 +8,12 @@ import {
   recordLinkSchema,
   serviceRecordSchema,
 } from '../logbook';
-import { importQuerySchema, importReportSchema } from '../logbookImport';
+import { importQuerySchema, importReportSchema } from '../logbook-import';
 import { defineRoutes } from '../route';
 import { page, paging } from '../shapes';
 
 export * from '../logbook';
-export * from '../logbookImport';
+export * from '../logbook-import';
 
 export const odometerSchema = v.object({ mileageKm: mileageField });
 

@@ -1,4 +1,4 @@
-import type { ColumnMapping, ImportField } from '@kickstand/domain/logbookImport';
+import type { ColumnMapping, ImportField } from '@kickstand/domain/logbook-import';
 import { type DateReadings, readDate } from './dates';
 import { type Figure, readFigure } from './numbers';
 import type { Row } from './rows';

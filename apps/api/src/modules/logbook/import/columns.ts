@@ -2,7 +2,7 @@ import {
   type ColumnMapping,
   IMPORT_FIELDS,
   type ImportField,
-} from '@kickstand/domain/logbookImport';
+} from '@kickstand/domain/logbook-import';
 import { plainWords } from './words';
 
 /** The headings of each field in English and Portuguese, the surest first. */

@@ -5,7 +5,7 @@ import type {
   DateOrder,
   DecimalMark,
   ImportQuestionKind,
-} from '@kickstand/domain/logbookImport';
+} from '@kickstand/domain/logbook-import';
 import type { Cells } from './cells';
 import { currencyInHeading } from './currencies';
 import { dependsOnOrder, provenOrder } from './dates';

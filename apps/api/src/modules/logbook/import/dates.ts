@@ -1,4 +1,4 @@
-import type { DateOrder } from '@kickstand/domain/logbookImport';
+import type { DateOrder } from '@kickstand/domain/logbook-import';
 import { plainWords } from './words';
 
 /** The day that a cell names under each order. An order that makes it impossible is left out. */

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { Entry } from '@kickstand/domain/logbook';
-import type { SkipReason } from '@kickstand/domain/logbookImport';
+import type { SkipReason } from '@kickstand/domain/logbook-import';
 import type { ReadEntry } from './entries';
 import { plainWords } from './words';
 

@@ -6,7 +6,7 @@ import {
   toKilometres,
 } from '@kickstand/domain';
 import { type Entry, entrySchema } from '@kickstand/domain/logbook';
-import type { ImportField } from '@kickstand/domain/logbookImport';
+import type { ImportField } from '@kickstand/domain/logbook-import';
 import * as v from 'valibot';
 import type { Cells } from './cells';
 import type { Background, Conventions } from './conventions';

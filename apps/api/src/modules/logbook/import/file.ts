@@ -4,7 +4,7 @@ import {
   IMPORT_FIELDS,
   type ImportEncoding,
   type ImportField,
-} from '@kickstand/domain/logbookImport';
+} from '@kickstand/domain/logbook-import';
 import { Problem } from '../../../http/problem';
 import { isNotAnEntry, readCells } from './cells';
 import { matchColumns } from './columns';

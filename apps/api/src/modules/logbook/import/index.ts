@@ -1,5 +1,5 @@
 import { NO_CURRENCY } from '@kickstand/domain/logbook';
-import { type ColumnMapping, IMPORT_FIELDS } from '@kickstand/domain/logbookImport';
+import { type ColumnMapping, IMPORT_FIELDS } from '@kickstand/domain/logbook-import';
 import { desc, eq, sql } from 'drizzle-orm';
 import type { Db, Tx } from '../../../db/database';
 import { logbookEntries } from '../../../db/schema/logbook';

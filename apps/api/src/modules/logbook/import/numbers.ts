@@ -1,4 +1,4 @@
-import type { DecimalMark } from '@kickstand/domain/logbookImport';
+import type { DecimalMark } from '@kickstand/domain/logbook-import';
 
 /** A figure, and whatever stands around it: `R$ 1.234,50` or `9,135 km`. */
 export interface Figure {

@@ -1,6 +1,6 @@
 import { type DistanceUnit, toKilometres } from '@kickstand/domain';
 import type { Reading } from '@kickstand/domain/logbook';
-import type { DecimalMark } from '@kickstand/domain/logbookImport';
+import type { DecimalMark } from '@kickstand/domain/logbook-import';
 import { dependsOnMark, type Figure, markMakingWhole, requiredMark } from './numbers';
 import { plainWords } from './words';
 

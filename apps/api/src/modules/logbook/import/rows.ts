@@ -1,4 +1,4 @@
-import { IMPORT_MAX_COLUMNS } from '@kickstand/domain/logbookImport';
+import { IMPORT_MAX_COLUMNS } from '@kickstand/domain/logbook-import';
 import { CsvError, parse } from 'csv-parse/sync';
 import { unguardCell } from '../../../csv';
 import { Problem } from '../../../http/problem';

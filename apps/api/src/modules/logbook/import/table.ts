@@ -1,4 +1,4 @@
-import { IMPORT_MAX_ROWS } from '@kickstand/domain/logbookImport';
+import { IMPORT_MAX_ROWS } from '@kickstand/domain/logbook-import';
 import { Problem } from '../../../http/problem';
 import { countKnownHeadings } from './columns';
 import { isDate, readDate } from './dates';

@@ -7,7 +7,7 @@ import {
   IMPORT_MAX_COLUMNS,
   IMPORT_QUESTIONS,
   SKIP_REASONS,
-} from '@kickstand/domain/logbookImport';
+} from '@kickstand/domain/logbook-import';
 import * as v from 'valibot';
 import { logbookLineSchema } from './logbook';
 import { flag } from './shapes';
