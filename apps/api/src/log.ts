@@ -24,6 +24,11 @@ export function safeMessage(error: unknown): string {
   return message.replace(/:\/\/\S*@/g, '://…@');
 }
 
+/** What first went wrong, beneath the errors that wrap it. */
+export function rootMessage(error: unknown): string {
+  return error instanceof Error && error.cause ? rootMessage(error.cause) : safeMessage(error);
+}
+
 /** Keeps only known fields: libraries hang parameters, rows and credentials on their errors. */
 function summarise(error: unknown, depth = 0): ErrorSummary {
   const message = safeMessage(error);

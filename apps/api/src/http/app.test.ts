@@ -16,6 +16,12 @@ async function apiWith(options) {
   return api;
 }
 
+function recordingLog() {
+  const lines = [];
+  const write = (line) => lines.push(JSON.parse(line));
+  return { lines, log: createLog({ logLevel: 'debug' }, { write }) };
+}
+
 test('a refusal is a problem document that names fields and never repeats the request', async ({
   make,
 }) => {
@@ -105,8 +111,7 @@ test.skipIf(onEmbedded)(
 );
 
 test('a failure is logged without the request’s values, and the caller learns nothing of it', async () => {
-  const lines = [];
-  const log = createLog({ logLevel: 'debug' }, { write: (line) => lines.push(line) });
+  const { lines, log } = recordingLog();
   const { make, db } = await apiWith({ overrides: { log } });
   const workshop = await make.workshop();
   await db.execute(sql`alter table bookings add constraint broken check (problem is null)`);
@@ -114,18 +119,29 @@ test('a failure is logged without the request’s values, and the caller learns 
   await expect(make.booking(workshop, { problem: 'my-secret' })).rejects.toThrow(
     '{"status":500,"code":"internal_error","title":"Something went wrong on our side. Try again."}',
   );
-  expect(lines.map((line) => JSON.parse(line))).toMatchObject([
+  expect(lines).toMatchObject([
     { level: 'error', path: '/bookings' },
     { level: 'info', route: 'createBooking', status: 500 },
   ]);
-  expect(lines.join()).not.toContain('my-secret');
+  expect(JSON.stringify(lines)).not.toContain('my-secret');
 });
 
-test('health follows the database', async () => {
-  const { nobody, services } = await apiWith({ env: { LOG_LEVEL: 'silent' } });
+test('a server that holds no streams refuses one without logging a failure', async () => {
+  const { lines, log } = recordingLog();
+  const { make } = await apiWith({ overrides: { log, streams: false } });
+
+  expect((await (await make.rider()).api.streamEvents()).body.code).toBe('stream_unavailable');
+  expect(lines).toMatchObject([{ level: 'info', route: 'streamEvents', status: 503 }]);
+});
+
+test('health follows the database, and an outage is logged as a warning with its cause', async () => {
+  const { lines, log } = recordingLog();
+  const { nobody, services } = await apiWith({ overrides: { log } });
   expect((await nobody.getHealth()).status).toBe(200);
   await services.database.close();
+
   expect((await nobody.getHealth()).status).toBe(503);
+  expect(lines.at(-2)).toMatchObject({ level: 'warn', reason: expect.stringContaining('pool') });
 });
 
 test('OpenAPI describes every route', async ({ nobody }) => {

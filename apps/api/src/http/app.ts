@@ -1,6 +1,7 @@
 import { API_PREFIX, type Route, type RouteName, routes } from '@kickstand/contract';
 import { Hono, type Context as HonoContext } from 'hono';
 import { isUnavailable } from '../db/errors';
+import { type Log, rootMessage } from '../log';
 import { authenticate } from '../modules/auth/authenticate';
 import { handlers } from '../modules/handlers';
 import type { Services } from '../services';
@@ -31,6 +32,14 @@ type AnyHandler = (ctx: PublicContext & { actor?: Actor }, input: AnyInput) => P
 function asProblem(error: unknown): Problem {
   if (error instanceof Problem) return error;
   return isUnavailable(error) ? unavailable() : new Problem(500, 'internal_error');
+}
+
+/** An error is a fault in the code. An outage is a warning, and a refusal is neither. */
+function logFailure(log: Log, { path }: Route, { code }: Problem, error: unknown): void {
+  if (code === 'internal_error') log.error({ err: error, path }, 'request failed');
+  if (code !== 'unavailable') return;
+  const reason = error instanceof Problem ? 'No answer within the time limit' : rootMessage(error);
+  log.warn({ reason, path }, 'request not served');
 }
 
 /** Mounts every route of the contract: authenticate, authorise, validate, handle, reply. */
@@ -72,7 +81,7 @@ export function createApp(services: Services, limits: Limits = {}): App {
       return successReply(route, result, replyHeaders);
     } catch (error) {
       const problem = asProblem(error);
-      if (problem.status >= 500) log.error({ err: error, path: route.path }, 'request failed');
+      logFailure(log, route, problem, error);
       return problemReply(problem, replyHeaders);
     }
   }
