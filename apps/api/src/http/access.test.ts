@@ -1,7 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import { paramNamesOf, routes } from '@kickstand/contract';
-import { expect } from 'vitest';
-import { test } from '../testing/api';
+import { routes, statusOf } from '@kickstand/contract';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { openTestApi } from '../testing/api';
+import { PERSONAL } from '../testing/personal-data';
+import { takeSavepoint } from '../testing/savepoint';
+import { attempt, buildScene } from '../testing/scene';
+import { specimenOf } from '../testing/specimens';
 
 const PUBLIC = [
   'getHealth',
@@ -18,70 +21,81 @@ const PUBLIC = [
   'signOut',
   'getSharedRecord',
 ];
-/** Anyone signed in may see a unit and its free times. */
-const OPEN_TO_STRANGERS = ['getUnit', 'listSlots', 'getAvailability'];
+/** Anyone signed in may see the units and their free times. */
+const OPEN_TO_STRANGERS = ['listUnits', 'getUnit', 'listSlots', 'getAvailability'];
+/** An administrator oversees the chain, but not these. */
+const PRIVATE_TO_ONE_PERSON = ['endSession', 'removeDevice'];
+/** Refused whoever asks, because the scene has an administrator. */
+const ALWAYS_REFUSED = { setup: 409 };
 
-// Valid for every route, each taking the fields that it knows, so that only access can refuse.
-const query = { date: '2027-03-09' };
-const body = {
-  ...query,
-  from: '2027-03-20T08:00',
-  to: '2027-03-20T12:00',
-  reason: 'Training',
-  toStatus: 'cancelled',
-  mileageKm: 9000,
-  startsAt: '2027-03-10T10:00:00Z',
-  stars: 1,
-  description: 'Chain kit',
-  intervalKm: 5000,
-  intervalMonths: 12,
-};
+let api;
+let scene;
+let strangers;
+let savepoint;
 
-test('every route refuses nobody, the wrong role, another owner and another unit’s staff', async ({
-  make,
-  nobody,
-  clock,
-}) => {
-  const workshop = await make.workshop();
-  const { rider, bike, booking } = await make.booking(workshop);
-  clock.set('2027-03-09T06:00:00Z');
-  const made = async (answer) => {
-    const { body: created } = await answer;
-    expect(created.id).toBeDefined();
-    return created.id;
-  };
-  const device = { platform: 'ios', pushToken: 'ExponentPushToken[rider]' };
-  const idUnder = {
-    me: rider.sessionId,
-    motorcycles: bike.id,
-    bookings: booking.id,
-    units: workshop.unit.id,
-    devices: await made(rider.api.registerDevice({ body: device })),
-  };
-  const children = {
-    serviceTypeId: workshop.service.id,
-    entryId: await made(
-      rider.api.createLogbookEntry({ params: bike, body: { ...body, date: '2027-03-01' } }),
-    ),
-    closureId: await made(workshop.staff.api.createClosure({ params: workshop.unit, body })),
-  };
-  const strangers = [await make.rider(), (await make.workshop()).staff, await make.admin()];
-
-  for (const [name, route] of Object.entries(routes)) {
-    expect(route.access === 'public', name).toBe(PUBLIC.includes(name));
-    if (route.access === 'public') continue;
-    const area = route.path.split('/')[1];
-    const params = { id: idUnder[area] ?? randomUUID(), ...children };
-    const request = { params, query, body: route.upload ? 'Date,Description\n' : body };
-    expect((await nobody[name](request)).status, name).toBe(401);
-
-    for (const { api, role } of strangers) {
-      const isAllowed = route.access.includes(role);
-      const isOversight = role === 'admin' && !['me', 'devices'].includes(area);
-      const namesNoRecord = paramNamesOf(route).length === 0;
-      if (isAllowed && (namesNoRecord || isOversight || OPEN_TO_STRANGERS.includes(name))) continue;
-      if (isAllowed) expect(idUnder, `${name} needs a record to try`).toHaveProperty(area);
-      expect((await api[name](request)).status, `${name} as ${role}`).toBe(isAllowed ? 404 : 403);
-    }
-  }
+beforeAll(async () => {
+  api = await openTestApi();
+  scene = await buildScene(api);
+  const { make } = api;
+  strangers = [await make.rider(), await make.staff(await make.unit()), await make.admin()];
+  await api.services.settled();
+  savepoint = await takeSavepoint(api.db);
 });
+afterAll(() => api.close());
+
+/** Every attempt finds the scene as it was built. */
+async function tryAs(caller, route, request) {
+  const outcome = await attempt(caller, route, request);
+  await api.services.settled();
+  return { ...outcome, ...(await savepoint.rewind()) };
+}
+
+function mentioned(text, telltales) {
+  return telltales.filter((telltale) => text.includes(telltale));
+}
+
+function statusForStranger(name, role, request) {
+  const route = routes[name];
+  if (!route.access.includes(role)) return 403;
+  const isAimedAtOthers = mentioned(JSON.stringify(request), scene.ids).length > 0;
+  const isOversight = role === 'admin' && !PRIVATE_TO_ONE_PERSON.includes(name);
+  const isAllowed = !isAimedAtOthers || isOversight || OPEN_TO_STRANGERS.includes(name);
+  return isAllowed ? statusOf(route) : 404;
+}
+
+test.each(Object.keys(routes))(
+  '%s serves whoever it is for, and no other owner, unit or role',
+  async (name) => {
+    const route = routes[name];
+    const { caller, ...request } = specimenOf(name, scene);
+    const success = ALWAYS_REFUSED[name] ?? statusOf(route);
+    expect(route.access === 'public').toBe(PUBLIC.includes(name));
+
+    const own = await tryAs(caller.api, route, request);
+    expect(own.status, `Give it a request in testing/specimens.ts. ${own.text}`).toBe(success);
+
+    if (route.access === 'public') {
+      for (const anyone of [api.nobody, ...strangers.map((stranger) => stranger.api)]) {
+        expect((await tryAs(anyone, route, request)).status).toBe(success);
+      }
+      return;
+    }
+    expect(await tryAs(api.nobody, route, request)).toMatchObject({
+      status: 401,
+      changedTables: [],
+    });
+
+    const unitIsPublic = OPEN_TO_STRANGERS.includes(name);
+    const telltales = [...Object.values(PERSONAL), ...scene.ids].filter(
+      (telltale) => !(unitIsPublic && telltale === scene.unit.id),
+    );
+    for (const { api: stranger, role } of strangers) {
+      const { status, text, changedTables, lostRows } = await tryAs(stranger, route, request);
+      expect(status, `as ${role}: ${text}`).toBe(statusForStranger(name, role, request));
+      if (status >= 400) expect(changedTables, `changed by ${role}`).toEqual([]);
+      if (role === 'admin') continue;
+      expect(mentioned(text, telltales), `shown to ${role}`).toEqual([]);
+      expect(mentioned(lostRows.join(), scene.ids), `altered by ${role}`).toEqual([]);
+    }
+  },
+);

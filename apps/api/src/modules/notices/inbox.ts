@@ -6,6 +6,7 @@ import { users } from '../../db/schema/accounts';
 import { notices } from '../../db/schema/notices';
 import type { Handler } from '../../http/context';
 import { readCursor, toPage } from '../../http/paging';
+import { found } from '../../http/problem';
 import { inboxChanged, publish } from '../live/publish';
 import { wordNotice } from './wording/notice';
 
@@ -55,10 +56,11 @@ export const markNoticesRead: Handler<'markNoticesRead'> = (
 ) =>
   transaction(async (tx) => {
     const own = eq(notices.userId, actor.id);
-    const through = tx
+    const [newest] = await tx
       .select({ position: notices.position })
       .from(notices)
       .where(and(own, eq(notices.id, body.throughId)));
+    const through = found(newest).position;
     const { rowCount } = await tx
       .update(notices)
       .set({ readAt: now })
