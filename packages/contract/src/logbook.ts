@@ -12,7 +12,6 @@ const serviceFacts = {
   date: v.string(),
   mileageKm: maybeNumber,
   description: v.string(),
-  workDone: maybeText,
   unitName: maybeText,
   plate: maybeText,
   model: maybeText,
@@ -22,6 +21,7 @@ const serviceFacts = {
 export const logbookLineSchema = v.object({
   id,
   ...serviceFacts,
+  workDone: maybeText,
   costMinor: maybeNumber,
   currency: maybeText,
   notes: maybeText,

@@ -13,7 +13,7 @@ test('a buyer sees who recorded each row and the plate of the day, and nothing p
   await make.completedBooking(
     await make.workshop(),
     { rider, bike, problem: 'Rattles' },
-    { workDone: 'Oil and filter', totalMinor: 8900 },
+    { workDone: 'Oil and filter, agreed with Rita for €89', totalMinor: 8900 },
   );
   await db.update(motorcycles).set({ plate: 'NEW9Z99', model: 'Street 900' });
   const { token } = (await rider.api.createRecordLink({ params })).body;
@@ -33,7 +33,6 @@ test('a buyer sees who recorded each row and the plate of the day, and nothing p
         date: '2027-03-08',
         mileageKm: 8500,
         description: 'Oil change',
-        workDone: 'Oil and filter',
         unitName: 'Alfama Workshop',
         plate: 'ABC1D23',
         model: 'Street 300',
@@ -43,12 +42,27 @@ test('a buyer sees who recorded each row and the plate of the day, and nothing p
         date: '2027-01-11',
         mileageKm: 8000,
         description: 'Chain adjusted',
-        workDone: null,
         unitName: null,
         plate: null,
         model: null,
       },
     ],
+  });
+});
+
+test('the rider previews the very words that a buyer gets, with what is private masked', async ({
+  make,
+  nobody,
+}) => {
+  const { rider, params, add } = await garage(make, { model: 'Rita’s Street 300' });
+  await add({ description: 'Chain kit €139, call Moreira on 912 345 678' });
+  const { link: _, ...preview } = (await rider.api.getServiceRecord({ params })).body;
+  const { token } = (await rider.api.createRecordLink({ params })).body;
+
+  expect((await nobody.getSharedRecord({ params: { token } })).body).toEqual(preview);
+  expect(preview).toMatchObject({
+    motorcycle: { model: '•••’s Street 300' },
+    items: [{ description: 'Chain kit •••, call ••• on •••' }],
   });
 });
 

@@ -1,15 +1,17 @@
 import { randomBytes } from 'node:crypto';
+import type { ServiceRecord } from '@kickstand/contract';
 import { eq } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { users } from '../../db/schema/accounts';
 import { recordLinks } from '../../db/schema/logbook';
-import { motorcycles } from '../../db/schema/motorcycles';
+import { type MotorcycleRow, motorcycles } from '../../db/schema/motorcycles';
 import type { Handler, Reply } from '../../http/context';
 import { found } from '../../http/problem';
 import type { Settings } from '../../settings';
 import { lockOwnMotorcycle } from '../bookings/locks';
 import { readLines } from './list';
+import { maskingFor } from './masking';
 import { ownMotorcycle } from './own-motorcycle';
-
-// What a buyer may see is decided by the reply's schema, which leaves out ids, notes and costs.
 
 const TOKEN_BYTES = 18;
 
@@ -18,16 +20,34 @@ function linkTo(token: string, { publicUrl }: Settings): Reply<'createRecordLink
   return { token, url: publicUrl ? `${publicUrl}/records/${token}` : null };
 }
 
+/** The reply's schema leaves out ids, notes, costs and what staff wrote. The rider's words are masked. */
+async function recordOf(db: Db, bike: MotorcycleRow): Promise<ServiceRecord> {
+  const [lines, [owner]] = await Promise.all([
+    readLines(db, bike.id),
+    db
+      .select({ name: users.name })
+      .from(users)
+      .where(eq(users.id, found(bike.ownerId ?? undefined))),
+  ]);
+  const mask = maskingFor(found(owner).name);
+  const items = lines.map((line) => ({
+    ...line,
+    description: line.source === 'rider' ? mask.description(line.description) : line.description,
+    model: line.model && mask.model(line.model),
+  }));
+  return { motorcycle: { ...bike, model: mask.model(bike.model) }, items };
+}
+
 export const getServiceRecord: Handler<'getServiceRecord'> = async (
   { db, actor, settings },
   { params },
 ) => {
   const motorcycle = await ownMotorcycle(db, actor.id, params.id);
-  const [items, [link]] = await Promise.all([
-    readLines(db, motorcycle.id),
+  const [record, [link]] = await Promise.all([
+    recordOf(db, motorcycle),
     db.select().from(recordLinks).where(eq(recordLinks.motorcycleId, motorcycle.id)),
   ]);
-  return { motorcycle, items, link: link ? linkTo(link.token, settings) : null };
+  return { ...record, link: link ? linkTo(link.token, settings) : null };
 };
 
 export const createRecordLink: Handler<'createRecordLink'> = (ctx, { params }) =>
@@ -61,6 +81,5 @@ export const getSharedRecord: Handler<'getSharedRecord'> = async (
     .from(recordLinks)
     .innerJoin(motorcycles, eq(motorcycles.id, recordLinks.motorcycleId))
     .where(eq(recordLinks.token, params.token));
-  const { motorcycle } = found(shared);
-  return { motorcycle, items: await readLines(db, motorcycle.id) };
+  return recordOf(db, found(shared).motorcycle);
 };

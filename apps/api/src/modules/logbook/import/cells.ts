@@ -1,9 +1,9 @@
 import type { ColumnMapping, ImportField } from '@kickstand/domain/logbook-import';
+import { plainWords } from '../words';
 import { type DateReadings, readDate } from './dates';
 import { type Figure, readFigure } from './numbers';
 import type { Row } from './rows';
 import type { Table } from './table';
-import { plainWords } from './words';
 
 /** A row's cells by field, with every way of reading those that depend on the file's conventions. */
 export interface Cells {

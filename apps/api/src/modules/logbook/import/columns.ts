@@ -3,7 +3,7 @@ import {
   IMPORT_FIELDS,
   type ImportField,
 } from '@kickstand/domain/logbook-import';
-import { plainWords } from './words';
+import { plainWords } from '../words';
 
 /** The headings of each field in English and Portuguese, the surest first. */
 const HEADINGS: Record<ImportField, readonly string[]> = {

@@ -1,5 +1,5 @@
 import type { DateOrder } from '@kickstand/domain/logbook-import';
-import { plainWords } from './words';
+import { plainWords } from '../words';
 
 /** The day that a cell names under each order. An order that makes it impossible is left out. */
 export type DateReadings = Partial<Record<DateOrder, string>>;

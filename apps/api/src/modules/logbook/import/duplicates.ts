@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import type { Entry } from '@kickstand/domain/logbook';
 import type { SkipReason } from '@kickstand/domain/logbook-import';
+import { plainWords } from '../words';
 import type { ReadEntry } from './entries';
-import { plainWords } from './words';
 
 type Facts = Pick<Entry, 'date' | 'mileageKm' | 'description' | 'costMinor'>;
 

@@ -8,11 +8,11 @@ import {
 import { type Entry, entrySchema } from '@kickstand/domain/logbook';
 import type { ImportField } from '@kickstand/domain/logbook-import';
 import * as v from 'valibot';
+import { plainWords } from '../words';
 import type { Cells } from './cells';
 import type { Background, Conventions } from './conventions';
 import { currencyNamed } from './currencies';
 import { odometerValue, unitNamedIn } from './odometer';
-import { plainWords } from './words';
 
 export interface RowProblem extends Message {
   readonly line: number;

@@ -1,8 +1,8 @@
 import { type DistanceUnit, toKilometres } from '@kickstand/domain';
 import type { Reading } from '@kickstand/domain/logbook';
 import type { DecimalMark } from '@kickstand/domain/logbook-import';
+import { plainWords } from '../words';
 import { dependsOnMark, type Figure, markMakingWhole, requiredMark } from './numbers';
-import { plainWords } from './words';
 
 const UNIT_WORDS: Record<DistanceUnit, RegExp> = {
   km: /\b(kms?|kilomet(re|er)s?|quilometros?)\b/,

@@ -1,9 +1,9 @@
 import { IMPORT_MAX_ROWS } from '@kickstand/domain/logbook-import';
 import { Problem } from '../../../http/problem';
+import { plainWords } from '../words';
 import { countKnownHeadings } from './columns';
 import { isDate, readDate } from './dates';
 import { type Row, splitRows } from './rows';
-import { plainWords } from './words';
 
 export interface Table {
   /** One per column; empty where the file has none. */
