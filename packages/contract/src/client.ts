@@ -66,6 +66,9 @@ export function toWire(route: Route, request: AnyRequest = {}): WireRequest {
   return { ...wire, body: route.upload ? file : JSON.stringify(request.body ?? {}) };
 }
 
+/** A file takes longer over a phone's connection than anything else does. */
+const UPLOAD_TIMEOUT = 60_000;
+
 /** One typed function per route. `http` carries the server's origin, the token and the time-out. */
 export function createClient(http: AxiosInstance): Client {
   const call = (route: Route) => async (request?: AnyRequest) => {
@@ -74,6 +77,7 @@ export function createClient(http: AxiosInstance): Client {
       ...wire,
       data: body,
       signal: request?.signal,
+      ...(route.upload && { timeout: UPLOAD_TIMEOUT }),
       responseType: 'text',
       transformRequest: (data) => data,
       // A downloaded file stays text even when it is JSON; problems are always parsed.

@@ -10,6 +10,7 @@ import {
 } from '@kickstand/domain';
 import * as v from 'valibot';
 import { bookingSchema } from '../booking';
+import { dueSchema } from '../logbook';
 import { defineRoutes } from '../route';
 import { id, instant, page } from '../shapes';
 
@@ -25,6 +26,8 @@ export const motorcycleSchema = v.object({
   mileageKm: v.number(),
   distanceUnit: v.picklist(DISTANCE_UNITS),
   activeBooking: v.nullable(bookingSchema),
+  /** The service that falls due first, if anything says. */
+  nearestDue: v.nullable(dueSchema),
   createdAt: instant,
   updatedAt: instant,
 });

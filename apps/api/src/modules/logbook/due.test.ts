@@ -4,25 +4,23 @@ import { users } from '../../db/schema/accounts';
 import { notices } from '../../db/schema/notices';
 import { test } from '../../testing/api';
 import { garage } from '../../testing/logbook';
-import { nearestDue } from './due';
 import { sweepDue } from './sweep';
 
 const dueNotices = (db) => db.select().from(notices).where(eq(notices.kind, 'due'));
 
-test('the nearest service is estimated from the readings, with where to book it', async ({
+test('the garage shows the nearest service, estimated from the readings, and where to book it', async ({
   make,
-  db,
-  clock,
 }) => {
   const { unit, service } = await make.workshop({}, { intervalKm: 6000 });
   const brakes = await make.serviceType({ name: 'Brake fluid', intervalMonths: 24 });
-  const { bike, add } = await garage(make);
-  const untouched = await garage(make);
+  const { rider, bike, add } = await garage(make);
+  const untouched = await make.motorcycle(rider, { plate: 'NEW9Z99' });
   await add({ date: '2026-09-09', mileageKm: 3000, serviceTypeId: service.id });
   await add({ date: '2026-01-01', serviceTypeId: brakes.id });
 
-  const nearest = await nearestDue(db, [bike, untouched.bike], clock.now());
-  expect([...nearest.keys()]).toEqual([bike.id]);
+  const { items } = (await rider.api.listMotorcycles()).body;
+  const nearest = new Map(items.map(({ id, nearestDue }) => [id, nearestDue]));
+  expect(nearest.get(untouched.id)).toBeNull();
   expect(nearest.get(bike.id)).toMatchObject({
     serviceName: 'Oil change',
     unitId: unit.id,

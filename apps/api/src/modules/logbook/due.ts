@@ -75,17 +75,21 @@ const lastOfEachService = prepared((db) => {
     .prepare('logbook_last_services');
 });
 
-/** Two queries, however many motorcycles. */
+/** At most two queries, however many motorcycles. */
 export async function doneServices(
   db: Db,
   bikes: readonly Ridden[],
   now: Date,
 ): Promise<DoneService[]> {
   if (bikes.length === 0) return [];
-  const [rows, readings] = await Promise.all([
-    lastOfEachService(db).execute({ ids: bikes.map((bike) => bike.id) }),
-    pastReadings(db, bikes),
-  ]);
+  const rows = await lastOfEachService(db).execute({ ids: bikes.map((bike) => bike.id) });
+  // Only a service that falls due by distance needs the pace, and so the readings.
+  const byDistance = rows.filter((row) => (row.nextDueKm ?? row.intervalKm) !== null);
+  const paced = new Set(byDistance.map((row) => row.motorcycleId));
+  const readings = await pastReadings(
+    db,
+    bikes.filter((bike) => paced.has(bike.id)),
+  );
   const ridings = new Map(
     bikes.map((bike) => {
       const current = currentReading(bike);

@@ -52,6 +52,7 @@ export async function pastReadings(
   db: Db,
   bikes: readonly Ridden[],
 ): Promise<Map<string, Reading[]>> {
+  if (bikes.length === 0) return new Map();
   const mileages = new Map(bikes.map((bike) => [bike.id, bike.mileageKm]));
   const readings = new Map<string, Reading[]>(bikes.map((bike) => [bike.id, []]));
   for (const { motorcycleId, ...reading } of await firstOfEachMonth(db).execute({

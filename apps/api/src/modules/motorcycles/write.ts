@@ -26,6 +26,7 @@ export const createMotorcycle: Handler<'createMotorcycle'> = (
     return {
       ...only(await tx.insert(motorcycles).values(values).returning()),
       activeBooking: null,
+      nearestDue: null,
     };
   }).catch(explainPlateClash);
 
@@ -41,13 +42,16 @@ export const updateMotorcycle: Handler<'updateMotorcycle'> = (
       .update(motorcycles)
       .set({ ...body, ...reading, updatedAt: now })
       .where(eq(motorcycles.id, bike.id));
-    return readMotorcycle(tx, actor.id, bike.id);
+    return readMotorcycle(tx, actor.id, bike.id, now);
   }).catch(explainPlateClash);
 
-export const deleteMotorcycle: Handler<'deleteMotorcycle'> = ({ transaction, actor }, { params }) =>
+export const deleteMotorcycle: Handler<'deleteMotorcycle'> = (
+  { transaction, actor, now },
+  { params },
+) =>
   transaction(async (tx) => {
     const { id } = await lockOwnMotorcycle(tx, actor.id, params.id);
-    const { activeBooking } = await readMotorcycle(tx, actor.id, id);
+    const { activeBooking } = await readMotorcycle(tx, actor.id, id, now);
     if (activeBooking) throw new Problem(409, 'motorcycle_in_use');
     await tx.delete(motorcycles).where(eq(motorcycles.id, id));
   });
