@@ -1,5 +1,6 @@
 export * from './booking';
 export * from './client';
+export * from './job';
 export * from './problem';
 export * from './route';
 export * from './routes/account';
@@ -8,7 +9,10 @@ export * from './routes/auth';
 export * from './routes/bookings';
 export * from './routes/calendar';
 export * from './routes/closures';
+export * from './routes/conversation';
+export * from './routes/counter';
 export * from './routes/devices';
+export * from './routes/guests';
 export * from './routes/live';
 export * from './routes/logbook';
 export * from './routes/meta';

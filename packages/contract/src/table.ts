@@ -4,7 +4,10 @@ import { authRoutes } from './routes/auth';
 import { bookingRoutes } from './routes/bookings';
 import { calendarRoutes } from './routes/calendar';
 import { closureRoutes } from './routes/closures';
+import { conversationRoutes } from './routes/conversation';
+import { counterRoutes } from './routes/counter';
 import { deviceRoutes } from './routes/devices';
+import { guestRoutes } from './routes/guests';
 import { liveRoutes } from './routes/live';
 import { logbookRoutes } from './routes/logbook';
 import { metaRoutes } from './routes/meta';
@@ -32,6 +35,9 @@ export const routes = {
   ...bookingRoutes,
   ...ratingRoutes,
   ...workshopRoutes,
+  ...counterRoutes,
+  ...guestRoutes,
+  ...conversationRoutes,
   ...logbookRoutes,
   ...noticeRoutes,
   ...liveRoutes,

@@ -1,7 +1,7 @@
 import { routes, statusOf } from '@kickstand/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { openTestApi } from '../testing/api';
-import { PERSONAL } from '../testing/personal-data';
+import { INTERNAL_NOTE, PERSONAL } from '../testing/personal-data';
 import { takeSavepoint } from '../testing/savepoint';
 import { attempt, buildScene } from '../testing/scene';
 import { specimenOf } from '../testing/specimens';
@@ -25,6 +25,8 @@ const PUBLIC = [
 const OPEN_TO_STRANGERS = ['listUnits', 'getUnit', 'listSlots', 'getAvailability'];
 /** An administrator oversees the chain, but not these. */
 const PRIVATE_TO_ONE_PERSON = ['endSession', 'removeDevice'];
+/** The code in the request is the right to the record, whoever brings it. */
+const OPEN_TO_THE_BEARER = ['claimMotorcycle'];
 /** Refused whoever asks, because the scene has an administrator. */
 const ALWAYS_REFUSED = { setup: 409 };
 
@@ -74,6 +76,8 @@ test.each(Object.keys(routes))(
     const own = await tryAs(caller.api, route, request);
     expect(own.status, `Give it a request in testing/specimens.ts. ${own.text}`).toBe(success);
 
+    if (caller.role === 'owner') expect(own.text).not.toContain(INTERNAL_NOTE);
+
     if (route.access === 'public') {
       for (const anyone of [api.nobody, ...strangers.map((stranger) => stranger.api)]) {
         expect((await tryAs(anyone, route, request)).status).toBe(success);
@@ -86,14 +90,14 @@ test.each(Object.keys(routes))(
     });
 
     const unitIsPublic = OPEN_TO_STRANGERS.includes(name);
-    const telltales = [...Object.values(PERSONAL), ...scene.ids].filter(
+    const telltales = [...Object.values(PERSONAL), INTERNAL_NOTE, ...scene.ids].filter(
       (telltale) => !(unitIsPublic && telltale === scene.unit.id),
     );
     for (const { api: stranger, role } of strangers) {
       const { status, text, changedTables, lostRows } = await tryAs(stranger, route, request);
       expect(status, `as ${role}: ${text}`).toBe(statusForStranger(name, role, request));
       if (status >= 400) expect(changedTables, `changed by ${role}`).toEqual([]);
-      if (role === 'admin') continue;
+      if (role === 'admin' || OPEN_TO_THE_BEARER.includes(name)) continue;
       expect(mentioned(text, telltales), `shown to ${role}`).toEqual([]);
       expect(mentioned(lostRows.join(), scene.ids), `altered by ${role}`).toEqual([]);
     }

@@ -6,7 +6,10 @@ import { authHandlers } from './auth';
 import { bookingHandlers } from './bookings';
 import { calendarHandlers } from './calendar';
 import { closureHandlers } from './closures';
+import { conversationHandlers } from './conversation/index';
+import { counterHandlers } from './counter/index';
 import { deviceHandlers } from './devices';
+import { guestHandlers } from './guests/index';
 import { liveHandlers } from './live';
 import { logbookHandlers } from './logbook';
 import { metaHandlers } from './meta';
@@ -35,6 +38,9 @@ export const handlers: Handlers<Routes> = {
   ...bookingHandlers,
   ...ratingHandlers,
   ...workshopHandlers,
+  ...counterHandlers,
+  ...guestHandlers,
+  ...conversationHandlers,
   ...logbookHandlers,
   ...noticeHandlers,
   ...liveHandlers,

@@ -143,6 +143,25 @@ export class Fixtures {
     return { rider, bike, booking: bodyOf(await rider.api.createBooking({ body })) };
   }
 
+  /** Unless told otherwise: a new guest's phone booking, tomorrow at 15:00. */
+  async guestBooking(
+    { unit, service, staff }: Workshop,
+    wish: Partial<BodyOf<'bookAtCounter'>> = {},
+  ): Promise<BookingDetail> {
+    const body = {
+      name: 'João Guerreiro',
+      phone: '+351 933 000 111',
+      model: 'Vespa GTS',
+      plate: 'AA-12-BB',
+      serviceTypeId: service.id,
+      source: 'phone' as const,
+      startsAt: wish.source === 'walk_in' ? undefined : this.slot(unit, '15:00'),
+      ...wish,
+    };
+    const params = bodyOf(await staff.api.bookAtCounter({ params: unit, body }));
+    return bodyOf(await staff.api.getBooking({ params }));
+  }
+
   async changeStatus(
     by: Person,
     { id }: Pick<Booking, 'id'>,

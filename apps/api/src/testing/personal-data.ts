@@ -1,7 +1,6 @@
 import type { Db } from '../db/database';
 import { execute } from '../db/execute';
-import { ratings } from '../db/schema/ratings';
-import { bookingUpdates, extraWork } from '../db/schema/timeline';
+import { only } from '../db/rows';
 import type { Fixtures, Person, Workshop } from './fixtures';
 
 /** One telltale value for each place where a rider's data can end up. */
@@ -22,6 +21,9 @@ export const PERSONAL = {
   pushToken: 'ExponentPushToken[telltale]',
 };
 
+/** Staff's note about that rider. It is erased with them, but is never theirs to read. */
+export const INTERNAL_NOTE = 'telltale internal note';
+
 /** A rider with a completed, a cancelled and a scheduled booking, who left all of `PERSONAL`. */
 export async function riderWithHistory(make: Fixtures, workshop: Workshop): Promise<Person> {
   const { name, email, plate, model, problem, workDone, reason, pushToken } = PERSONAL;
@@ -30,34 +32,20 @@ export async function riderWithHistory(make: Fixtures, workshop: Workshop): Prom
   const bike = await make.motorcycle(rider, { plate, model });
   const wish = { rider, bike, problem, contactPhone: PERSONAL.phone };
 
-  const { booking } = await make.completedBooking(workshop, wish, { workDone, totalMinor: 9000 });
-  const [bookingId, at] = [booking.id, rider.createdAt];
-  await make.insert(bookingUpdates, {
-    bookingId,
-    kind: 'note',
-    text: PERSONAL.update,
-    byUserId: workshop.staff.id,
-    at,
+  const { booking } = await make.booking(workshop, wish);
+  const { staff } = workshop;
+  const params = { id: booking.id };
+  await make.changeStatus(staff, booking, { toStatus: 'in_progress' });
+  await staff.api.postUpdate({ params, body: { text: PERSONAL.update } });
+  await staff.api.addNote({ params, body: { text: INTERNAL_NOTE } });
+  const proposal = { description: PERSONAL.extraWork, priceMinor: 4500 };
+  const { body: detail } = await staff.api.proposeExtraWork({ params, body: proposal });
+  await rider.api.answerExtraWork({
+    params: { ...params, workId: only(detail.extraWork).id },
+    body: { approved: true },
   });
-  await make.insert(extraWork, {
-    bookingId,
-    description: PERSONAL.extraWork,
-    priceMinor: 4500,
-    currency: 'EUR',
-    proposedAt: at,
-    approved: true,
-    answeredVia: 'app',
-    answeredByUserId: rider.id,
-    answeredAt: at,
-  });
-  await make.insert(ratings, {
-    bookingId,
-    ownerId: rider.id,
-    unitId: booking.unitId,
-    stars: 4,
-    comment: PERSONAL.comment,
-    createdAt: at,
-  });
+  await make.changeStatus(staff, booking, { toStatus: 'completed', workDone, totalMinor: 9000 });
+  await rider.api.createRating({ params, body: { stars: 4, comment: PERSONAL.comment } });
   await rider.api.createLogbookEntry({
     params: bike,
     body: { date: '2027-01-11', description: PERSONAL.logbook },

@@ -8,7 +8,7 @@ import { lastCode } from './accounts';
 import type { TestApi } from './api';
 import type { Answer, TestCaller } from './caller';
 import { type Person, TEST_PASSWORD } from './fixtures';
-import { PERSONAL, riderWithHistory } from './personal-data';
+import { INTERNAL_NOTE, PERSONAL, riderWithHistory } from './personal-data';
 
 function accepted<Body>({ status, body }: Answer<Body>): Body {
   if (status >= 300) throw new Error(`The scene was refused: ${JSON.stringify(body)}`);
@@ -43,6 +43,13 @@ export async function buildScene(api: TestApi) {
   });
   await make.changeStatus(staff, started, { toStatus: 'in_progress' });
 
+  await staff.api.addNote({ params: scheduled, body: { text: INTERNAL_NOTE } });
+  const proposal = { description: PERSONAL.extraWork, priceMinor: 4500 };
+  const { extraWork } = accepted(
+    await staff.api.proposeExtraWork({ params: scheduled, body: proposal }),
+  );
+  const guestBooking = await make.guestBooking(workshop);
+
   const entry = { date: '2027-02-01', description: PERSONAL.logbook };
   const closure = { from: '2027-03-25T08:00', to: '2027-03-25T12:00', reason: PERSONAL.reason };
   const device = { platform: 'ios', pushToken: PERSONAL.pushToken } as const;
@@ -54,6 +61,9 @@ export async function buildScene(api: TestApi) {
     started,
     rated,
     unrated,
+    guestBooking,
+    extraWork: only(extraWork),
+    claimCode: accepted(await staff.api.issueClaimCode({ params: guestBooking })).code,
     entry: accepted(await owned.createLogbookEntry({ params, body: entry })),
     closure: accepted(await staff.api.createClosure({ params: unit, body: closure })),
     device: accepted(await owned.registerDevice({ body: device })),

@@ -29,6 +29,8 @@ function recordsByPath(scene: Scene): Record<string, string> {
     records: scene.link.token,
     bookings: scene.scheduled.id,
     devices: scene.device.id,
+    'extra-work': scene.extraWork.id,
+    guests: String(scene.guestBooking.guestId),
   };
 }
 
@@ -95,6 +97,26 @@ function particulars(scene: Scene): Partial<Record<RouteName, Partial<Specimen>>
     changeBookingStatus: { body: { toStatus: 'cancelled', reason: 'Sold it' } },
     correctBookingMileage: { body: { mileageKm: 9500 } },
     rescheduleBooking: { body: { startsAt } },
+    searchJobs: { query: { q: 'zq77' } },
+    findCustomers: { query: { q: 'quaresma' } },
+    checkLifts: { query: { serviceTypeId: service.id } },
+    bookAtCounter: {
+      body: {
+        customerId: insiders.owner.id,
+        motorcycleId: idleBike.id,
+        serviceTypeId: service.id,
+        source: 'phone',
+        startsAt,
+      },
+    },
+    issueClaimCode: { params: { id: scene.guestBooking.id } },
+    claimMotorcycle: { body: { code: scene.claimCode } },
+    postUpdate: {
+      body: { text: 'Nearly there', waitingForParts: true, expectedReady: '2027-03-10T16:00' },
+    },
+    proposeExtraWork: { body: { description: 'New chain', priceMinor: 12000 } },
+    answerExtraWork: { body: { approved: true } },
+    addNote: { body: { text: 'Scratch on the tank' } },
     createRating: { params: { id: scene.unrated.id }, body: { stars: 5 } },
     updateRating: { params: { id: scene.rated.id }, body: { stars: 2 } },
   };

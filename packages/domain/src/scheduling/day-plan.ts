@@ -31,7 +31,7 @@ export interface DayPlan {
   readonly usualMinutes: number;
 }
 
-export function closuresOn(closures: readonly Closure[], date: string): Closure[] {
+export function closuresOn<Kept extends Closure>(closures: readonly Kept[], date: string): Kept[] {
   return closures.filter(({ from, to }) => from < `${date}T24:00` && to > `${date}T00:00`);
 }
 

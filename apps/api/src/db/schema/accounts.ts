@@ -13,6 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from './columns';
+import { SHORT_PENDING_LIST, searchKey, trigramsOf } from './search';
 import { units } from './units';
 
 export const role = pgEnum('role', ROLES);
@@ -45,6 +46,9 @@ export const users = pgTable(
   (user) => [
     check('user_profiles_staff_unit', sql`(${user.role} = 'staff') = (${user.unitId} is not null)`),
     index('user_profiles_team').on(sortName(user.name), user.id).where(isOnTeam(user.role)),
+    index('user_profiles_search')
+      .using('gin', trigramsOf(searchKey(user.name)))
+      .with(SHORT_PENDING_LIST),
   ],
 );
 export type UserRow = typeof users.$inferSelect;

@@ -18,6 +18,7 @@ import { users } from './accounts';
 import { instant, minorUnits, primaryId, within } from './columns';
 import { guests } from './guests';
 import { motorcycles } from './motorcycles';
+import { SHORT_PENDING_LIST, searchKey, trigramsOf } from './search';
 import { serviceTypes, units } from './units';
 
 export const bookingStatus = pgEnum('booking_status', BOOKING_STATUSES);
@@ -26,6 +27,17 @@ export const bookingSource = pgEnum('booking_source', BOOKING_SOURCES);
 /** Literal, not bound, so that prepared statements can use the partial indexes below. */
 export function isActiveStatus(status: PgColumn): SQL {
   return sql`${status} in ('scheduled', 'in_progress')`;
+}
+
+/** What a search finds a booking by, apart from its customer's name. */
+export function bookingSearchKey({
+  plate,
+  protocol,
+  contactPhone,
+}: Record<'plate' | 'protocol' | 'contactPhone', PgColumn>): SQL {
+  return searchKey(
+    sql`coalesce(${plate}, '') || '#' || ${protocol} || '#' || coalesce(${contactPhone}, '')`,
+  );
 }
 
 export const bookings = pgTable(
@@ -98,6 +110,12 @@ export const bookings = pgTable(
     index('bookings_by_owner').on(booking.ownerId, booking.startsAt, booking.id),
     index('bookings_by_motorcycle').on(booking.motorcycleId, booking.startsAt, booking.id),
     index('bookings_by_guest').on(booking.guestId).where(sql`${booking.guestId} is not null`),
+    index('bookings_by_completion')
+      .on(booking.unitId, booking.completedAt)
+      .where(sql`${booking.completedAt} is not null`),
+    index('bookings_search')
+      .using('gin', trigramsOf(bookingSearchKey(booking)))
+      .with(SHORT_PENDING_LIST),
     check('bookings_mileage', within(booking.mileageKm, 0, MAX_MILEAGE_KM)),
     check('bookings_total', sql`${booking.totalMinor} >= 0`),
   ],

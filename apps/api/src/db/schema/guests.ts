@@ -1,15 +1,25 @@
-import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from './columns';
+import { SHORT_PENDING_LIST, searchKey, trigramsOf } from './search';
 import { units } from './units';
 
 /** A customer of one unit who has no account. */
-export const guests = pgTable('guests', {
-  id: primaryId(),
-  unitId: uuid()
-    .notNull()
-    .references(() => units.id),
-  name: text().notNull(),
-  phone: text().notNull(),
-  createdAt: instant().notNull(),
-});
+export const guests = pgTable(
+  'guests',
+  {
+    id: primaryId(),
+    unitId: uuid()
+      .notNull()
+      .references(() => units.id),
+    name: text().notNull(),
+    phone: text().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (guest) => [
+    index('guests_by_phone').on(guest.unitId, searchKey(guest.phone)),
+    index('guests_search')
+      .using('gin', trigramsOf(searchKey(guest.name)))
+      .with(SHORT_PENDING_LIST),
+  ],
+);
 export type GuestRow = typeof guests.$inferSelect;

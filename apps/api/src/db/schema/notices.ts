@@ -51,6 +51,10 @@ export interface NoticeFacts {
   booking?: { protocol: string; status: BookingStatus; localDate: string; localTime: string };
   /** The workshop's own words: an update, proposed work, or the reason for cancelling. */
   detail?: string | null;
+  /** What an update changed. */
+  waitingForParts?: boolean;
+  expectedReady?: { localDate: string; localTime: string };
+  price?: { minor: number; currency: string };
   overdue?: boolean;
 }
 

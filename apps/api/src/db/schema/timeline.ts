@@ -48,6 +48,16 @@ export const bookingUpdates = pgTable(
   ],
 );
 
+/** A table of their own, so that nothing that reads a rider's timeline can carry one. */
+export const internalNotes = pgTable(
+  'internal_notes',
+  { ...timelineEntry(), text: text().notNull(), byUserId: person(), at: instant().notNull() },
+  (note) => [
+    index('internal_notes_by_booking').on(note.bookingId),
+    index('internal_notes_by_user').on(note.byUserId),
+  ],
+);
+
 export const extraWork = pgTable(
   'extra_work',
   {

@@ -12,7 +12,12 @@ import { runDueJobs } from '../../jobs/workers';
 import { lastCode, NEW_PASSWORD, signIn } from '../../testing/accounts';
 import { openTestApi, test } from '../../testing/api';
 import { listen } from '../../testing/event-stream';
-import { PERSONAL, riderWithHistory, tablesHolding } from '../../testing/personal-data';
+import {
+  INTERNAL_NOTE,
+  PERSONAL,
+  riderWithHistory,
+  tablesHolding,
+} from '../../testing/personal-data';
 import { digestOf } from '../auth/secrets';
 
 const leave = (person, confirmation = 'DELETE') => person.api.deleteMe({ body: { confirmation } });
@@ -27,9 +32,16 @@ test('no row of any table holds anything of a deleted rider, with mail still wai
   await signIn(api, rider.email, 'a slip');
   await nobody.forgotPassword({ body: rider });
   await nobody.signUp({ body: { ...rider, password: NEW_PASSWORD } });
+  await rider.api.claimMotorcycle({ body: { code: 'AAAA-BBBB-CCCC' } });
   await services.settled();
-
-  const traces = [...Object.values(PERSONAL), digestOf(rider.email), rider.id, rider.sessionId];
+  const traces = [
+    ...Object.values(PERSONAL),
+    INTERNAL_NOTE,
+    digestOf(rider.id),
+    digestOf(rider.email),
+    rider.id,
+    rider.sessionId,
+  ];
   for (const trace of traces) expect(await tablesHolding(db, trace), trace).not.toEqual([]);
   expect(await tablesHolding(db, 'mail')).toContain('pgboss.job');
   const hasDigests = and(isNotNull(bookings.idempotencyKey), isNotNull(bookings.requestDigest));

@@ -11,6 +11,11 @@ export function hashSecret(secret: string): Promise<string> {
   return hash(normalised(secret), COST);
 }
 
+/** For a secret that is looked up by its hash, which must therefore always come out the same. */
+export function hashWithSalt(secret: string, salt: string): Promise<string> {
+  return hash(secret, { ...COST, salt: Buffer.from(salt) });
+}
+
 /** With nothing stored it does the same work, so that the time taken tells nothing. */
 export async function matchesHash(secret: string, stored: string | undefined): Promise<boolean> {
   if (stored !== undefined) return verify(stored, normalised(secret));

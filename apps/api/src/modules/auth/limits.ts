@@ -25,6 +25,7 @@ const PASSWORD_TRIES: Limit[] = [
   { rule: 'password run', max: 100, windowMs: 30 * DAY, refusal: 'sign_in_locked' },
 ];
 
+const CLAIM_TRIES: Limit = { rule: 'claims', max: 20, windowMs: HOUR, refusal: 'too_many_claims' };
 const codeRequests = (purpose: string): Limit[] => [
   { rule: `${purpose} codes hourly`, max: 5, windowMs: HOUR, refusal: 'too_many_codes' },
   { rule: `${purpose} codes daily`, max: 10, windowMs: DAY, refusal: 'too_many_codes_today' },
@@ -75,6 +76,10 @@ export function limitCodeRequests(
   purpose: string,
 ): Promise<void> {
   return spendEach(ctx, email, codeRequests(purpose));
+}
+
+export function limitClaimTries(ctx: PublicContext, userId: string): Promise<void> {
+  return spendEach(ctx, userId, [CLAIM_TRIES]);
 }
 
 /** Only for someone who has proved that the account is theirs. */

@@ -3,6 +3,7 @@ import type { Tx } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import { users } from '../../db/schema/accounts';
 import { type BookingRow, bookings, unitDays } from '../../db/schema/bookings';
+import { type GuestRow, guests } from '../../db/schema/guests';
 import { type MotorcycleRow, motorcycles } from '../../db/schema/motorcycles';
 import { type UnitRow, units } from '../../db/schema/units';
 import { found } from '../../http/problem';
@@ -24,6 +25,16 @@ const ownerForShare = prepared((db) =>
 /** Keeps a rider's account from being deleted or made staff. False if that has already happened. */
 export async function lockOwner(tx: Tx, ownerId: string): Promise<boolean> {
   return (await ownerForShare(tx).execute({ id: ownerId })).length > 0;
+}
+
+/** A guest stands where an owner would. Undefined if they are another unit's, or are gone. */
+export async function lockGuest(
+  tx: Tx,
+  guestId: string,
+  unitId?: string,
+): Promise<GuestRow | undefined> {
+  const [guest] = await tx.select().from(guests).where(eq(guests.id, guestId)).for('no key update');
+  return unitId === undefined || guest?.unitId === unitId ? guest : undefined;
 }
 
 const motorcycleForUpdate = prepared((db) =>
@@ -91,8 +102,9 @@ export async function lockBookingRow(tx: Tx, bookingId: string): Promise<Booking
 /** The locks that come before a booking's own: those of its owner and motorcycle, if it has them. */
 export async function lockKeepers(
   tx: Tx,
-  { ownerId, motorcycleId }: Pick<BookingRow, 'ownerId' | 'motorcycleId'>,
+  { ownerId, guestId, motorcycleId }: Pick<BookingRow, 'ownerId' | 'guestId' | 'motorcycleId'>,
 ): Promise<void> {
+  if (guestId) await lockGuest(tx, guestId);
   await Promise.all([
     ownerId && lockOwner(tx, ownerId),
     motorcycleId && lockMotorcycle(tx, motorcycleId),

@@ -25,7 +25,8 @@ export interface BookingRequest {
   readonly unitId: string;
   readonly serviceTypeId: string;
   readonly source: BookingSource;
-  readonly mileageKm: number;
+  /** Without one, the last reading stands and no new one is recorded. */
+  readonly mileageKm?: number | null;
   readonly startsAt: Date;
   readonly problem?: string | null;
   readonly contactPhone?: string | null;
@@ -60,7 +61,7 @@ async function checkRequest(
   if (active) throw new Problem(409, 'motorcycle_already_booked');
   if (!unit.active) throw new Problem(409, 'unit_inactive');
   if (!offersService(unit, service)) throw new Problem(409, 'service_unavailable');
-  const tooLow = mileageRefusal(mileageKm, motorcycle);
+  const tooLow = mileageKm != null && mileageRefusal(mileageKm, motorcycle);
   if (tooLow) throw fieldProblem('mileageKm', tooLow);
   return { unit, service };
 }
@@ -80,7 +81,9 @@ export async function placeBooking(
   else await reserveSlot(tx, unit, { start: startsAt.getTime(), durationMinutes }, ctx.now);
 
   const bookingId = randomUUID();
-  await recordReading(tx, { motorcycleId: motorcycle.id, bookingId, mileageKm }, ctx.now);
+  if (mileageKm != null) {
+    await recordReading(tx, { motorcycleId: motorcycle.id, bookingId, mileageKm }, ctx.now);
+  }
   const values = {
     id: bookingId,
     protocol: await nextProtocol(tx, wallClock(ctx.now, unit.timezone).localDate),
@@ -95,7 +98,7 @@ export async function placeBooking(
     serviceName: service.name,
     durationMinutes,
     timezone: unit.timezone,
-    mileageKm,
+    mileageKm: mileageKm ?? motorcycle.mileageKm,
     startsAt,
     ...local,
     problem: request.problem,

@@ -7,18 +7,13 @@ import type { Tx } from '../../db/database';
 import { only } from '../../db/rows';
 import { bookings, isActiveStatus } from '../../db/schema/bookings';
 import { type ClosureRow, closures, type UnitRow } from '../../db/schema/units';
-import type { Actor, Context, Handler, Input } from '../../http/context';
+import type { Context, Handler, Input } from '../../http/context';
 import { fieldProblem, found, Problem } from '../../http/problem';
 import { recordAudit } from '../audit/record';
 import { listMisfits, readJobs } from '../units/misfits';
-import { readUnit, runsUnit } from '../units/read';
+import { ownUnitId, readUnit } from '../units/read';
 import { lockUnitForChange } from '../units/write';
 import { readHits } from './hits';
-
-/** Another unit is not found by staff. */
-function ownUnitId(actor: Actor, id: string): string {
-  return found(runsUnit(actor, id) ? id : undefined);
-}
 
 function localNow(unit: UnitRow, now: Date): string {
   const { localDate, localTime } = wallClock(now, unit.timezone);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { NoticeKind } from '@kickstand/contract';
 import type { Tx } from '../../db/database';
 import type { BookingRow } from '../../db/schema/bookings';
-import type { notices } from '../../db/schema/notices';
+import type { NoticeFacts, notices } from '../../db/schema/notices';
 import type { Services } from '../../services';
 import { bookingChanged, inboxChanged, publish } from '../live/publish';
 import { planDeliveries } from './delivery/plan';
@@ -11,6 +11,9 @@ import { deliverSoon } from './delivery/run';
 export type BookingNoticeKind = Exclude<NoticeKind, 'reminder' | 'due'>;
 
 type NewNotice = Omit<typeof notices.$inferInsert, 'id' | 'createdAt'>;
+
+/** What a notice says beyond the booking itself. */
+type News = Pick<NoticeFacts, 'detail' | 'waitingForParts' | 'expectedReady' | 'price'>;
 
 export interface DueService {
   userId: string;
@@ -30,11 +33,11 @@ export async function announceBooking(
   tx: Tx,
   booking: BookingRow,
   kind?: BookingNoticeKind,
-  detail?: string | null,
+  news?: News,
 ): Promise<void> {
   await Promise.all([
     publish(tx, [bookingChanged(booking)]),
-    kind && file(services, tx, noticesAbout([booking], kind, detail)),
+    kind && file(services, tx, noticesAbout([booking], kind, news)),
   ]);
 }
 
@@ -52,12 +55,12 @@ export function notifyDue(services: Services, tx: Tx, list: DueService[]): Promi
   return notify(services, tx, drafts);
 }
 
-function noticesAbout(list: BookingRow[], kind: NoticeKind, detail?: string | null): NewNotice[] {
+function noticesAbout(list: BookingRow[], kind: NoticeKind, news?: News): NewNotice[] {
   return list.flatMap(({ id, ownerId, model, plate, serviceName, cancelReason, ...rest }) => {
     if (!ownerId) return [];
     const { protocol, status, localDate, localTime } = rest;
     const booking = { protocol, status, localDate, localTime };
-    const facts = { model, plate, serviceName, booking, detail: detail ?? cancelReason };
+    const facts = { model, plate, serviceName, booking, detail: cancelReason, ...news };
     return [{ userId: ownerId, kind, bookingId: id, facts }];
   });
 }

@@ -48,7 +48,7 @@ describe('push', () => {
     const typed = `{{bike}} $t(reason) <b>${'🏍'.repeat(2000)}`;
 
     await services.database.transaction((tx) =>
-      announceBooking(services, tx, booking, 'update', typed),
+      announceBooking(services, tx, booking, 'update', { detail: typed }),
     );
     await services.settled();
 
@@ -145,7 +145,8 @@ describe('a dead token', () => {
     scene.expo.ticketError = () => 'DeviceNotRegistered';
 
     await scene.move('in_progress');
-    await scene.wait(1000);
+    // Planned while the notice's first mail job is ending, the mail waits for the recovery sweep.
+    await scene.wait(2 * MINUTE);
 
     expect(scene.smtp.received[1].subject).toBe(`Service in progress: ${scene.booking.protocol}`);
   });

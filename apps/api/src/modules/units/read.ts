@@ -26,6 +26,11 @@ export function runsUnit(actor: Actor, unitId: string): boolean {
   return actor.role === 'admin' || actor.unitId === unitId;
 }
 
+/** The unit's id, if it is the caller's to run. Another unit is not found. */
+export function ownUnitId(actor: Actor, id: string): string {
+  return found(runsUnit(actor, id) ? id : undefined);
+}
+
 function canSee(actor: Actor, unit: UnitRow): boolean {
   return unit.active || runsUnit(actor, unit.id);
 }

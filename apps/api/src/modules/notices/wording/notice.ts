@@ -1,5 +1,7 @@
 import type { BookingStatus, Locale } from '@kickstand/domain';
-import type { NoticeRow } from '../../../db/schema/notices';
+import { currencyDecimals } from '@kickstand/domain';
+import type { WallClock } from '@kickstand/domain/scheduling/zone';
+import type { NoticeFacts, NoticeRow } from '../../../db/schema/notices';
 import { createTranslator } from '../../../i18n/translator';
 import { en } from './en';
 import { ptBR } from './pt-BR';
@@ -16,21 +18,43 @@ const DATES: Record<Locale, Intl.DateTimeFormat> = {
   'pt-BR': new Intl.DateTimeFormat('pt-BR', DATE_STYLE),
 };
 
+function wordTime({ localDate, localTime }: WallClock, locale: Locale): string {
+  const date = DATES[locale].format(new Date(localDate));
+  return translator(locale)('when', { date, time: localTime });
+}
+
+function wordPrice({ minor, currency }: NonNullable<NoticeFacts['price']>, locale: Locale): string {
+  const decimals = currencyDecimals(currency);
+  const style = { style: 'currency', currency, minimumFractionDigits: decimals } as const;
+  return new Intl.NumberFormat(locale, style).format(minor / 10 ** decimals);
+}
+
+/** The lines after the first sentence. */
+function particulars(facts: NoticeFacts, topic: Topic, locale: Locale): string[] {
+  const t = translator(locale);
+  const { detail, price, waitingForParts, expectedReady } = facts;
+  if (price) return [t('extra_work.offer', { detail, price: wordPrice(price, locale) })];
+  if (detail && topic === 'cancelled') return [t('reason', { detail })];
+  return [
+    waitingForParts === undefined ? '' : t(waitingForParts ? 'update.waiting' : 'update.resumed'),
+    expectedReady ? t('update.ready', { when: wordTime(expectedReady, locale) }) : '',
+    detail ?? '',
+  ].filter(Boolean);
+}
+
 /** The words that the inbox, the push and the mail share. */
 export function wordNotice(notice: Worded, locale: Locale): { headline: string; body: string } {
   const t = translator(locale);
-  const { model, plate, serviceName, booking, detail } = notice.facts;
+  const { model, plate, serviceName, booking } = notice.facts;
   const topic = topicOf(notice);
-  const date = booking && DATES[locale].format(new Date(booking.localDate));
   const sentence = t(`${topic}.body`, {
     service: serviceName,
     bike: model && plate ? t('bike', { model, plate }) : t('bike.unknown'),
-    when: booking && t('when', { date, time: booking.localTime }),
+    when: booking && wordTime(booking, locale),
   });
-  const addition = detail && topic === 'cancelled' ? t('reason', { detail }) : detail;
   return {
     headline: t(`${topic}.headline`),
-    body: addition ? `${sentence}\n${addition}` : sentence,
+    body: [sentence, ...particulars(notice.facts, topic, locale)].join('\n'),
   };
 }
 
