@@ -11,6 +11,7 @@ await buildAll();
 await runChecks(
   [
     { name: 'soak', command: vitest('--project soak --no-file-parallelism') },
+    { name: 'bad-input', command: `BAD_INPUT=all ${vitest('--project api-postgres bad-input')}` },
     {
       name: 'node-24',
       command: onNode24(vitest('--project api-postgres --project api-embedded --project system')),

@@ -1,9 +1,10 @@
-import { routes, statusOf } from '@kickstand/contract';
+import { routes, statusOf, toWire } from '@kickstand/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { openTestApi } from '../testing/api';
+import { sendWire } from '../testing/caller';
 import { INTERNAL_NOTE, PERSONAL } from '../testing/personal-data';
 import { takeSavepoint } from '../testing/savepoint';
-import { attempt, buildScene } from '../testing/scene';
+import { buildScene } from '../testing/scene';
 import { specimenOf } from '../testing/specimens';
 
 const PUBLIC = [
@@ -47,7 +48,7 @@ afterAll(() => api.close());
 
 /** Every attempt finds the scene as it was built. */
 async function tryAs(caller, route, request) {
-  const outcome = await attempt(caller, route, request);
+  const outcome = await sendWire(caller, toWire(route, request));
   await api.services.settled();
   return { ...outcome, ...(await savepoint.rewind()) };
 }

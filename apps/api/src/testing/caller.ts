@@ -7,6 +7,7 @@ import {
   type RouteName,
   routes,
   toWire,
+  type WireRequest,
 } from '@kickstand/contract';
 
 export interface Answer<Body> {
@@ -46,4 +47,15 @@ export function createCaller(send: Send, accessToken?: () => Promise<string>): T
   };
   const calls = Object.entries<Route>(routes).map(([name, route]) => [name, call(route)]);
   return { ...Object.fromEntries(calls), raw };
+}
+
+/** Sends a request as it stands and reads the reply to its end, unless it is a stream. */
+export async function sendWire(
+  caller: TestCaller,
+  { url, body, ...init }: WireRequest,
+): Promise<{ status: number; text: string }> {
+  const reply = await caller.raw(url, { ...init, body: body as BodyInit | undefined });
+  const isStream = reply.headers.get('content-type')?.startsWith('text/event-stream');
+  if (isStream) await reply.body?.cancel();
+  return { status: reply.status, text: isStream ? '' : await reply.text() };
 }

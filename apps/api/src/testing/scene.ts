@@ -1,12 +1,12 @@
-import { type AnyRequest, type Route, toWire } from '@kickstand/contract';
 import type { Role } from '@kickstand/domain';
 import { eq } from 'drizzle-orm';
 import { execute } from '../db/execute';
 import { only } from '../db/rows';
 import { motorcycles } from '../db/schema/motorcycles';
+import { ratings } from '../db/schema/ratings';
 import { lastCode } from './accounts';
 import type { TestApi } from './api';
-import type { Answer, TestCaller } from './caller';
+import type { Answer } from './caller';
 import { type Person, TEST_PASSWORD } from './fixtures';
 import { INTERNAL_NOTE, PERSONAL, riderWithHistory } from './personal-data';
 
@@ -37,6 +37,10 @@ export async function buildScene(api: TestApi) {
   const [scheduled, rated] = [await bookingIn('scheduled'), await bookingIn('completed')];
   const idleBike = await anotherBike('ZQ-22-IDLE');
   const { booking: unrated } = await make.completedBooking(workshop, { rider, bike: idleBike });
+  const { booking: alsoRated } = await make.completedBooking(workshop, {
+    rider,
+    bike: await anotherBike('ZQ-44-DONE'),
+  });
   const { booking: started } = await make.booking(workshop, {
     rider,
     bike: await anotherBike('ZQ-33-BUSY'),
@@ -77,7 +81,19 @@ export async function buildScene(api: TestApi) {
   await nobody.forgotPassword({ body: { email: rider.email } });
   const resetCode = await lastCode(api);
 
-  const insiders: Record<Role, Person> = { owner: rider, staff, admin: await make.admin() };
+  // With two of everything, each list has a second page.
+  await make.insert(ratings, {
+    bookingId: alsoRated.id,
+    unitId: unit.id,
+    stars: 3,
+    createdAt: api.clock.now(),
+  });
+  const admin = await make.admin();
+  for (const intervalMonths of [6, 12]) {
+    await admin.api.updateServiceType({ params: service, body: { intervalMonths } });
+  }
+
+  const insiders: Record<Role, Person> = { owner: rider, staff, admin };
   return {
     ...records,
     service,
@@ -100,25 +116,4 @@ async function idsInUse({ db }: TestApi, except: string[]): Promise<string[]> {
   );
   const { rows } = await execute(db, tables.map(({ query }) => query).join(' UNION '));
   return rows.map(({ id }) => String(id)).filter((id) => !except.includes(id));
-}
-
-export interface Outcome {
-  readonly status: number;
-  readonly text: string;
-}
-
-/** Reads a reply to its end, unless it is a stream, which has none. */
-export async function outcomeOf(reply: Response): Promise<Outcome> {
-  const isStream = reply.headers.get('content-type')?.startsWith('text/event-stream');
-  if (isStream) await reply.body?.cancel();
-  return { status: reply.status, text: isStream ? '' : await reply.text() };
-}
-
-export async function attempt(
-  caller: TestCaller,
-  route: Route,
-  request: AnyRequest,
-): Promise<Outcome> {
-  const { url, body, ...init } = toWire(route, request);
-  return outcomeOf(await caller.raw(url, { ...init, body: body as BodyInit | undefined }));
 }

@@ -1,0 +1,15 @@
+import type { RouteName } from '@kickstand/contract';
+import type { Scene } from '../scene';
+import { type Specimen, specimenOf } from '../specimens';
+
+/** A route's specimen, and more of them where its handler reads some fields only in some cases. */
+export function variantsOf(name: RouteName, scene: Scene): Specimen[] {
+  const caller = scene.insiders.staff;
+  const more: Partial<Record<RouteName, Specimen[]>> = {
+    changeBookingStatus: [
+      { caller, params: { id: scene.scheduled.id }, body: { toStatus: 'in_progress' } },
+      { caller, params: { id: scene.started.id }, body: { toStatus: 'completed' } },
+    ],
+  };
+  return [specimenOf(name, scene), ...(more[name] ?? [])];
+}
