@@ -23,19 +23,22 @@ async function queueMail({ make, services }) {
 
 const IN_ORDER = ['Booking confirmed', 'Service in progress', 'Service completed'];
 
-test('the workers outlive a crash of Postgres and send what was waiting', async () => {
+test('a mail that left as Postgres crashed is recorded when it is back, and not sent again', async () => {
   const cluster = await startCluster();
   onCleanUp(cluster.remove);
-  const app = await startTestApp({ DATABASE_URL: cluster.url, LOG_LEVEL: 'silent' });
-  const headlines = await queueMail(app);
-  const logged = vi.spyOn(app.services.log, 'error');
+  const { make, services } = await startTestApp({ DATABASE_URL: cluster.url, LOG_LEVEL: 'silent' });
+  const workshop = await make.workshop();
+  const send = vi.spyOn(services.mail, 'send').mockImplementationOnce(() => cluster.stop());
+  await make.booking(workshop);
+  await eventually(() => expect(send).toHaveResolved());
 
-  await cluster.stop();
-  app.clock.advance(MINUTE);
-  await eventually(() => expect(logged).toHaveBeenCalled());
   await cluster.start();
 
-  await eventually(() => expect(headlines).toEqual(IN_ORDER));
+  // The clock stands still, so the job's claim never runs out: only its holder can finish it.
+  await eventually(async () =>
+    expect((await deliveryHealth(services)).mail).toMatchObject({ waiting: 0, sentLastDay: 1 }),
+  );
+  expect(send).toHaveBeenCalledOnce();
 });
 
 test('behind PgBouncer notices are retried, and the stream says that it is unavailable', async () => {

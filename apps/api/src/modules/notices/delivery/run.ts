@@ -1,4 +1,5 @@
 import type { Tx } from '../../../db/database';
+import { throughOutage } from '../../../db/outage';
 import type { Services } from '../../../services';
 import { attempt } from './attempt';
 import { loadParcels, type Parcel } from './load';
@@ -28,12 +29,15 @@ async function deliverBatch(services: Services, channel: Channel): Promise<boole
   const { database, jobs } = services;
   const noticeIds = await jobs.take(channel, BATCH_SIZES[channel]);
   if (noticeIds.length === 0) return false;
-  const parcels = await loadParcels(database.db, channel, noticeIds);
+  const parcels = await throughOutage(() => loadParcels(database.db, channel, noticeIds));
   const results = await Promise.all(lanesOf(parcels).map((lane) => sendInOrder(services, lane)));
-  await database.transaction(async (tx) => {
-    await jobs.remove(tx, channel, noticeIds);
-    await record(services, tx, results.flat());
-  });
+  // What was sent but not recorded would be sent again.
+  await throughOutage(() =>
+    database.transaction(async (tx) => {
+      await jobs.remove(tx, channel, noticeIds);
+      await record(services, tx, results.flat());
+    }),
+  );
   return noticeIds.length === BATCH_SIZES[channel];
 }
 
