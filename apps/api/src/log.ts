@@ -1,5 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { type DestinationStream, type Logger, pino } from 'pino';
+import { isUnavailable } from './db/errors';
 import type { Settings } from './settings';
 
 export type Log = Logger;
@@ -25,7 +26,7 @@ export function safeMessage(error: unknown): string {
 }
 
 /** What first went wrong, beneath the errors that wrap it. */
-export function rootMessage(error: unknown): string {
+function rootMessage(error: unknown): string {
   return error instanceof Error && error.cause ? rootMessage(error.cause) : safeMessage(error);
 }
 
@@ -66,4 +67,10 @@ export function createLog(
     },
     destination,
   );
+}
+
+/** An error is a fault in the code and comes with its stack. An outage is a warning with its cause. */
+export function logFailure(log: Log, err: unknown, message: string, context: object = {}): void {
+  if (isUnavailable(err)) log.warn({ ...context, reason: rootMessage(err) }, message);
+  else log.error({ ...context, err }, message);
 }

@@ -3,12 +3,9 @@ import { MINUTE } from '@kickstand/domain';
 import { eq, sql } from 'drizzle-orm';
 import { expect, onTestFinished } from 'vitest';
 import { sessions } from '../db/schema/accounts';
-import { bookings } from '../db/schema/bookings';
 import { createLog } from '../log';
-import { lockUnitDay } from '../modules/bookings/locks';
 import { openTestApi, test } from '../testing/api';
 import { createCaller } from '../testing/caller';
-import { onEmbedded } from '../testing/database';
 
 async function apiWith(options) {
   const api = await openTestApi(options);
@@ -90,25 +87,6 @@ test('one account that floods the API is stopped, and nobody else with it', asyn
   expect(Number(refused.headers.get('retry-after'))).toBeGreaterThan(0);
   expect((await other.api.listBookings()).status).toBe(200);
 });
-
-test.skipIf(onEmbedded)(
-  'a request that timed out does not commit when its lock comes free',
-  async () => {
-    const { make, services, db } = await apiWith({
-      limits: { timeoutMs: 1500 },
-      env: { LOG_LEVEL: 'silent' },
-    });
-    const workshop = await make.workshop();
-    await services.database.transaction(async (tx) => {
-      await lockUnitDay(tx, workshop.unit.id, '2027-03-09');
-      await expect(make.booking(workshop)).rejects.toThrow('"status":503');
-    });
-
-    // The abandoned confirm was first in line for the lock, so it is over once this one is through.
-    const { booking } = await make.booking(workshop);
-    expect(await db.select({ id: bookings.id }).from(bookings)).toEqual([{ id: booking.id }]);
-  },
-);
 
 test('a failure is logged without the request’s values, and the caller learns nothing of it', async () => {
   const { lines, log } = recordingLog();

@@ -1,7 +1,7 @@
 import { API_PREFIX, type Route, type RouteName, routes } from '@kickstand/contract';
 import { Hono, type Context as HonoContext } from 'hono';
 import { isUnavailable } from '../db/errors';
-import { type Log, rootMessage } from '../log';
+import { logFailure } from '../log';
 import { authenticate } from '../modules/auth/authenticate';
 import { handlers } from '../modules/handlers';
 import type { Services } from '../services';
@@ -29,19 +29,6 @@ type Call = HonoContext<{ Bindings: Caller }>;
 // `handlers` is checked route by route; here the table and its handlers meet without their types.
 type AnyHandler = (ctx: PublicContext & { actor?: Actor }, input: AnyInput) => Promise<unknown>;
 
-function asProblem(error: unknown): Problem {
-  if (error instanceof Problem) return error;
-  return isUnavailable(error) ? unavailable() : new Problem(500, 'internal_error');
-}
-
-/** An error is a fault in the code. An outage is a warning, and a refusal is neither. */
-function logFailure(log: Log, { path }: Route, { code }: Problem, error: unknown): void {
-  if (code === 'internal_error') log.error({ err: error, path }, 'request failed');
-  if (code !== 'unavailable') return;
-  const reason = error instanceof Problem ? 'No answer within the time limit' : rootMessage(error);
-  log.warn({ reason, path }, 'request not served');
-}
-
 /** Mounts every route of the contract: authenticate, authorise, validate, handle, reply. */
 export function createApp(services: Services, limits: Limits = {}): App {
   const { timeoutMs = REQUEST_TIMEOUT_MS, requestsPerMinute = REQUESTS_PER_MINUTE } = limits;
@@ -61,7 +48,7 @@ export function createApp(services: Services, limits: Limits = {}): App {
     const now = clock.now();
     const replyHeaders = baseHeaders(now);
     try {
-      const result = await withDeadline(timeoutMs, async (deadline) => {
+      const result = await withDeadline(timeoutMs, services.background, async (deadline) => {
         const actor = await authorise(c, route, now);
         const input = await readInput(c, route, now);
         return handle(
@@ -80,8 +67,9 @@ export function createApp(services: Services, limits: Limits = {}): App {
       });
       return successReply(route, result, replyHeaders);
     } catch (error) {
-      const problem = asProblem(error);
-      logFailure(log, route, problem, error);
+      if (error instanceof Problem) return problemReply(error, replyHeaders);
+      logFailure(log, error, 'request failed', { path: route.path });
+      const problem = isUnavailable(error) ? unavailable() : new Problem(500, 'internal_error');
       return problemReply(problem, replyHeaders);
     }
   }

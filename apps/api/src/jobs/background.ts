@@ -1,4 +1,4 @@
-import type { Log } from '../log';
+import { type Log, logFailure } from '../log';
 
 export interface Background {
   /** Lets work outlive its request. A failure is logged and goes no further. */
@@ -12,17 +12,20 @@ export function createBackground(
   log: Log,
   keepAlive?: (work: Promise<unknown>) => void,
 ): Background {
-  const running = new Set<Promise<unknown>>();
+  const running = new Map<Promise<unknown>, Promise<unknown>>();
   return {
     run(work) {
-      const watched: Promise<unknown> = work
-        .catch((err: unknown) => log.error({ err }, 'Background work failed'))
-        .finally(() => running.delete(watched));
-      running.add(watched);
+      // Many requests may hand over one shared loop, whose failure is logged once.
+      const watched =
+        running.get(work) ??
+        work
+          .catch((err: unknown) => logFailure(log, err, 'Background work failed'))
+          .finally(() => running.delete(work));
+      running.set(work, watched);
       keepAlive?.(watched);
     },
     async settled() {
-      while (running.size > 0) await Promise.all(running);
+      while (running.size > 0) await Promise.all(running.values());
     },
   };
 }

@@ -1,4 +1,5 @@
 import { MINUTE } from '@kickstand/domain';
+import { logFailure } from '../log';
 import { sweepAccounts } from '../modules/auth/sweep';
 import { sweepDue } from '../modules/logbook/sweep';
 import { sweepReceipts } from '../modules/notices/delivery/receipts';
@@ -62,7 +63,9 @@ async function runTask(services: Services, task: Task): Promise<boolean> {
     await task.run(services);
     return true;
   } catch (err) {
-    services.log.error({ err, task: task.name }, 'A background task failed and will run again');
+    logFailure(services.log, err, 'A background task failed and will run again', {
+      task: task.name,
+    });
     return false;
   }
 }

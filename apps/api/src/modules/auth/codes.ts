@@ -38,10 +38,12 @@ export async function issueCode(
     triesLeft: TRIES,
     expiresAt: new Date(+ctx.now + CODE_MINUTES * MINUTE),
   };
-  await ctx.db
-    .insert(mailedCodes)
-    .values({ emailDigest: digestOf(email), purpose, ...fresh })
-    .onConflictDoUpdate({ target: [mailedCodes.emailDigest, mailedCodes.purpose], set: fresh });
+  await ctx.transaction((tx) =>
+    tx
+      .insert(mailedCodes)
+      .values({ emailDigest: digestOf(email), purpose, ...fresh })
+      .onConflictDoUpdate({ target: [mailedCodes.emailDigest, mailedCodes.purpose], set: fresh }),
+  );
   return code;
 }
 

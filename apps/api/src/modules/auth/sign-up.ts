@@ -27,10 +27,12 @@ export const signUp: Handler<'signUp'> = async (ctx, { body: { name, email, pass
   const code = await issueCode(ctx, email, 'verify');
   const expiresAt = new Date(+ctx.now + SIGN_UP_LIFETIME);
   const details = { name, passwordHash, locale: localeOf(ctx.request), expiresAt };
-  await ctx.db
-    .insert(signUps)
-    .values({ email, ...details })
-    .onConflictDoUpdate({ target: signUps.email, set: details });
+  await ctx.transaction((tx) =>
+    tx
+      .insert(signUps)
+      .values({ email, ...details })
+      .onConflictDoUpdate({ target: signUps.email, set: details }),
+  );
   await mailSignUpCode(ctx, email, code);
 };
 
