@@ -36,7 +36,7 @@ const bad = (text: string): Value => [text, true];
 const awkward = (text: string): Value => [text, false];
 
 const MARK = 'MARKED-PLACE';
-const HOLDS_A_TIME = /\b(date|from|to|hours|breaks)\b|(Date|At)$/;
+const HOLDS_A_TIME = /\b(date|from|to|hours|breaks)\b|(Date|At|Ready)$/;
 
 function inUrl(text: string): string {
   const plain = text.startsWith('"') ? JSON.parse(text) : text;
