@@ -122,3 +122,10 @@ export const deliveries = pgTable(
   ],
 );
 export type DeliveryRow = typeof deliveries.$inferSelect;
+
+/** What came of each sign-up or reset mail, for the System page. It says nothing of who or what. */
+export const accountMails = pgTable(
+  'account_mails',
+  { id: primaryId(), at: instant().notNull(), failure: text() },
+  (mail) => [index('account_mails_by_age').on(mail.at)],
+);

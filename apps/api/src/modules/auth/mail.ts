@@ -1,4 +1,6 @@
 import { CODE_MINUTES, type Locale } from '@kickstand/domain';
+import { accountMails } from '../../db/schema/notices';
+import { type Mail, MailError } from '../../gateways/mail/gateway';
 import type { PublicContext } from '../../http/context';
 import { createTranslator } from '../../i18n/translator';
 
@@ -28,6 +30,19 @@ const translator = createTranslator({
   },
 });
 
+/** Tried once: a retry would have to keep the code, and whoever waits can ask for another. */
+async function sendAndNote(ctx: PublicContext, mail: Mail): Promise<void> {
+  const failure = await ctx.mail.send(mail).then(
+    () => null,
+    (error: unknown) => {
+      if (!(error instanceof MailError)) throw error;
+      ctx.log.warn({ reason: error.message }, 'A sign-up or reset mail could not be sent');
+      return error.message;
+    },
+  );
+  await ctx.db.insert(accountMails).values({ at: ctx.clock.now(), failure });
+}
+
 /** Sent after the reply, since a slow or failing mail server would show who gets mail. */
 export function mailLater(
   ctx: PublicContext,
@@ -42,5 +57,5 @@ export function mailLater(
     subject: t(`${kind}.subject`, values),
     text: t(`${kind}.text`, values),
   };
-  ctx.background(ctx.mail.send(mail));
+  ctx.background(sendAndNote(ctx, mail));
 }

@@ -1,8 +1,15 @@
 import type { deliveryHealthSchema } from '@kickstand/contract';
 import { DAY, MINUTE } from '@kickstand/domain';
-import { count, eq, gte, max, min, or } from 'drizzle-orm';
+import { count, eq, gte, max, min, or, sql } from 'drizzle-orm';
 import type * as v from 'valibot';
-import { type DeliveryRow, deliveries, isPending, notices } from '../../db/schema/notices';
+import type { Db } from '../../db/database';
+import {
+  accountMails,
+  type DeliveryRow,
+  deliveries,
+  isPending,
+  notices,
+} from '../../db/schema/notices';
 import type { Services } from '../../services';
 
 export type DeliveryHealth = v.InferInput<typeof deliveryHealthSchema>;
@@ -16,17 +23,40 @@ interface Group extends Pick<DeliveryRow, 'channel' | 'state' | 'reason'> {
 
 const DELAYED_AFTER = 2 * MINUTE;
 
-/** Whether notices are going out. It holds counts and error codes, never an address or a token. */
+/** Deliveries of notices, and with them the mails that carry a code. */
+function groupsSince(db: Db, since: Date): Promise<Group[]> {
+  const { channel, state, reason, updatedAt } = deliveries;
+  const { failure, at } = accountMails;
+  const all = db
+    .select({ channel, state, reason, updatedAt })
+    .from(deliveries)
+    .where(or(isPending(state), gte(updatedAt, since)))
+    .unionAll(
+      db
+        .select({
+          channel: sql<'mail'>`'mail'`,
+          state: sql<'sent' | 'failed'>`case when ${failure} is null then 'sent' else 'failed' end`,
+          reason: failure,
+          updatedAt: at,
+        })
+        .from(accountMails)
+        .where(gte(at, since)),
+    )
+    .as('tried');
+  const kind = { channel: all.channel, state: all.state, reason: all.reason };
+  return db
+    .select({ ...kind, count: count(), lastAt: max(all.updatedAt) })
+    .from(all)
+    .groupBy(...Object.values(kind));
+}
+
+/** Whether mail and push are going out. It holds counts and error codes, never an address or a token. */
 export async function deliveryHealth(services: Services): Promise<DeliveryHealth> {
   const { database, clock, settings } = services;
   const now = clock.now();
-  const { channel, state, reason, updatedAt } = deliveries;
+  const { channel, state } = deliveries;
   const [groups, oldest] = await Promise.all([
-    database.db
-      .select({ channel, state, reason, count: count(), lastAt: max(updatedAt) })
-      .from(deliveries)
-      .where(or(isPending(state), gte(updatedAt, new Date(now.getTime() - DAY))))
-      .groupBy(channel, state, reason),
+    groupsSince(database.db, new Date(now.getTime() - DAY)),
     database.db
       .select({ channel, at: min(notices.createdAt) })
       .from(deliveries)

@@ -1,6 +1,6 @@
 import { DAY } from '@kickstand/domain';
 import { and, inArray, lt, ne, sql } from 'drizzle-orm';
-import { deliveries, notices } from '../../db/schema/notices';
+import { accountMails, deliveries, notices } from '../../db/schema/notices';
 import type { Services } from '../../services';
 
 const NOTICES_KEPT_FOR = 180 * DAY;
@@ -24,4 +24,5 @@ export async function pruneNotices({ database: { db }, clock }: Services): Promi
     .delete(deliveries)
     .where(sql`(${deliveries.noticeId}, ${deliveries.recipientId}) in ${oldDeliveries}`);
   await db.delete(notices).where(inArray(notices.id, oldNotices));
+  await db.delete(accountMails).where(lt(accountMails.at, ago(DELIVERIES_KEPT_FOR)));
 }

@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { MailError } from '../../gateways/mail/gateway';
 import { test } from '../../testing/api';
 
 test('the system page counts the mail that went out', async ({ make, api }) => {
@@ -10,5 +11,33 @@ test('the system page counts the mail that went out', async ({ make, api }) => {
   expect((await admin.api.getSystemHealth()).body).toMatchObject({
     mail: { state: 'ok', sentLastDay: 1, problems: [] },
     push: { state: 'idle', gateway: 'local' },
+  });
+});
+
+test('it shows that nobody can sign up, before there is any booking to mail about', async ({
+  make,
+  api,
+  nobody,
+  clock,
+}) => {
+  const admin = await make.admin();
+  async function mailAfterAskingForACode(send) {
+    api.services.mail.send = send;
+    clock.advance(1000);
+    await nobody.forgotPassword({ body: { email: admin.email } });
+    await api.services.settled();
+    return (await admin.api.getSystemHealth()).body.mail;
+  }
+
+  expect(
+    await mailAfterAskingForACode(() => Promise.reject(new MailError('EAUTH 535', false))),
+  ).toMatchObject({
+    state: 'failing',
+    failedLastDay: 1,
+    problems: [{ reason: 'EAUTH 535', count: 1, retrying: false }],
+  });
+  expect(await mailAfterAskingForACode(async () => {})).toMatchObject({
+    state: 'ok',
+    sentLastDay: 1,
   });
 });
