@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { ratings } from '../../apps/api/src/db/schema/ratings';
+import { MailError } from '../../apps/api/src/gateways/mail/gateway';
 import { DESKTOP, expect, expectAccessible, test } from '../support/browser';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -44,7 +45,8 @@ test('earlier closing and a closure show the booking that they hit first', async
   const workshop = await make.workshop();
   const { unit, staff } = workshop;
   const { booking } = await make.booking(workshop, { startsAt: make.slot(unit, '16:00') });
-  const page = await openAs(await make.admin(), `/units?id=${unit.id}`, { viewport: DESKTOP });
+  const page = await openAs(await make.admin(), '/units');
+  await page.getByRole('button', { name: /Alfama Workshop/ }).click();
   await box(page, 'Tuesday closes').fill('15:00');
   await button(page, 'Save').click();
   await expect(page.getByText(booking.protocol)).toBeVisible();
@@ -53,6 +55,8 @@ test('earlier closing and a closure show the booking that they hit first', async
   await expect(page.getByText(/Tue 0?8:00–15:00/)).toBeVisible();
   expect((await staff.api.getBooking({ params: booking })).body.status).toBe('scheduled');
 
+  await page.setViewportSize(DESKTOP);
+  await page.getByRole('button', { name: /Alfama Workshop/ }).click();
   await button(page, 'Closures').click();
   await button(page, 'Add closure').click();
   await page.getByRole('button', { name: /First day/ }).click();
@@ -81,9 +85,13 @@ test('reports and ratings show a finished job, and export it', async ({ app, mak
   });
   const rating = { bookingId: booking.id, unitId: workshop.unit.id, stars: 4, comment: 'Quick' };
   await make.insert(ratings, { ...rating, createdAt: app.clock.now() });
-  const page = await openAs(await make.admin(), '/reports', { viewport: DESKTOP });
+  await make.unit({ name: 'Ribeira Workshop' });
+  const admin = await make.admin();
+  const page = await openAs(admin, '/reports', { viewport: DESKTOP });
   await expect(page.getByText('Quick')).toBeVisible();
   await expectAccessible(page, 'reports');
+  await page.getByRole('button', { name: /Alfama Workshop 1 booking/ }).click();
+  await expect(page).toHaveURL(new RegExp(workshop.unit.id));
   const download = page.waitForEvent('download');
   await button(page, 'Figures by unit').click();
   const csv = await readFile(await (await download).path(), 'utf8');
@@ -93,7 +101,13 @@ test('reports and ratings show a finished job, and export it', async ({ app, mak
   await page.getByRole('button', { name: /1 rating/ }).click();
   await expect(page.getByText('Quick')).toBeVisible();
   await expectAccessible(page, 'ratings');
+
+  app.services.mail.send = () => Promise.reject(new MailError('EAUTH 535', false));
+  app.clock.advance(1000);
+  await app.nobody.forgotPassword({ body: { email: admin.email } });
+  await app.services.settled();
   await page.goto('/system');
-  await expect(page.getByText('Push notifications')).toBeVisible();
+  await expect(page.getByText('Failing')).toBeVisible();
+  await expect(page.getByText('refused the user or password')).toBeVisible();
   await expectAccessible(page, 'system');
 });

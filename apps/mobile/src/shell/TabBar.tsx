@@ -19,9 +19,11 @@ interface BarProps {
 export function BottomBar(props: BarProps): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const tabs = props.tabs.filter((tab) => !tab.onPhonesUnder);
+  const parent = props.tabs.find((tab) => tab.name === props.current)?.onPhonesUnder;
   return (
     <View role="navigation" style={[styles.bottomBar, { paddingBottom: bottom }]}>
-      <TabList {...props} tabs={props.tabs.filter((tab) => !tab.sideBarOnly)} side={false} />
+      <TabList {...props} tabs={tabs} current={parent ?? props.current} side={false} />
     </View>
   );
 }

@@ -35,8 +35,8 @@ export type TabEntry = {
     order: number;
     /** A shorter name for the tab bar. */
     label?: (t: Translate) => string;
-    /** Left out of the bottom bar, which holds five. Link to it from another screen. */
-    sideBarOnly?: true;
+    /** The bottom bar holds five, so there it counts as part of this tab, which must link to it. */
+    onPhonesUnder?: keyof TabParams;
     useBadge?: () => number | undefined;
   };
 }[keyof TabParams];

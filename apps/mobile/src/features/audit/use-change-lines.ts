@@ -10,6 +10,8 @@ import { useFormat } from '../../i18n/use-format';
 
 export interface ChangeLine {
   label: string;
+  /** Left out for something new. */
+  before?: string;
   text: string;
 }
 
@@ -47,8 +49,8 @@ export function useChangeLines(): (entry: AuditEntry) => ChangeLine[] {
     const isNew = action.endsWith('_created');
     return changes.map((change) => {
       const field = change.field as FieldName;
-      const [from, to] = [word(field, change.from), word(field, change.to)];
-      return { label: t(`field.${field}`), text: isNew ? to : `${from} → ${to}` };
+      const before = isNew ? undefined : word(field, change.from);
+      return { label: t(`field.${field}`), before, text: word(field, change.to) };
     });
   };
 }

@@ -85,22 +85,22 @@ export function ReportCharts({ report }: { report: Report }): ReactElement {
         points={series((f) => f.slotUse ?? 0)}
         {...shares}
       />
-      <Panel Chart={BarChart} title={t('reports.outcome')} points={outcomes} {...counts} />
-      <Panel Chart={BarChart} title={t('reports.source')} points={sources} {...counts} />
       <Panel
         Chart={ColumnChart}
         title={t('reports.noShowRate')}
         points={series((f) => f.noShowRate ?? 0)}
         {...shares}
       />
-      <Panel Chart={BarChart} title={t('reports.turnaround')} points={bands} {...counts} />
-      <Panel Chart={BarChart} title={t('reports.spread')} points={stars} {...counts} />
       <Panel
         Chart={StarsTrend}
         title={t('reports.averageStars')}
         points={series((f) => f.averageStars)}
         formatValue={(value) => format.number(value, 1)}
       />
+      <Panel Chart={BarChart} title={t('reports.outcome')} points={outcomes} {...counts} />
+      <Panel Chart={BarChart} title={t('reports.source')} points={sources} {...counts} />
+      <Panel Chart={BarChart} title={t('reports.turnaround')} points={bands} {...counts} />
+      <Panel Chart={BarChart} title={t('reports.spread')} points={stars} {...counts} />
     </Inline>
   );
 }

@@ -1,7 +1,7 @@
 import { type QueryOf, REPORT_TABLES } from '@kickstand/contract';
 import { addDays, isCalendarDate } from '@kickstand/domain';
 import Download from 'lucide-react-native/icons/download';
-import type { ReactElement } from 'react';
+import { type ReactElement, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../data/core/clock';
 import { useWrite } from '../../data/core/use-write';
@@ -23,6 +23,7 @@ import { Inline, Stack } from '../../ui/Stack';
 import { useIsWide } from '../../ui/theme';
 import { RatingRow } from './RatingRow';
 import { Headlines, ReportCharts } from './ReportCharts';
+import { UnitComparison } from './UnitComparison';
 
 const RECENT_DAYS = [30, 90, 365];
 const ALL_UNITS = 'all';
@@ -42,6 +43,12 @@ export default function ReportsScreen({ params }: ScreenProps<'Reports'>): React
   const [from, to] = [dateOr(since(30), params?.from), dateOr(today, params?.to)];
   const query = useReport({ unitId, from, to });
   useRefreshOnReturn(query);
+  // A new key starts the screen at its top, where the chosen unit's figures are.
+  const [screenKey, startAtTop] = useReducer((key: number) => key + 1, 0);
+  const openUnit = (id: string): void => {
+    go.setParams({ unitId: id });
+    startAtTop();
+  };
   const unitOptions = [
     { value: ALL_UNITS, label: t('reports.allUnits') },
     ...units.map(({ id, name }) => ({ value: id, label: name })),
@@ -51,7 +58,7 @@ export default function ReportsScreen({ params }: ScreenProps<'Reports'>): React
     label: t('reports.lastDays', { days }),
   }));
   return (
-    <Screen query={query} width="wide">
+    <Screen key={screenKey} query={query} width="wide">
       {!useIsWide() && <OtherTabs />}
       <Inline wrap gap="md" align="flex-end">
         <Stack style={{ flexGrow: 2, flexBasis: 240 }}>
@@ -92,6 +99,7 @@ export default function ReportsScreen({ params }: ScreenProps<'Reports'>): React
           <>
             <Headlines report={report} />
             <ReportCharts report={report} />
+            {report.units.length > 1 && <UnitComparison units={report.units} onChoose={openUnit} />}
             {report.latestComments.length > 0 && (
               <Section title={t('reports.comments')}>
                 <RowGroup>

@@ -16,6 +16,10 @@ import { QueryState } from '../../ui/QueryState';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
+import { Inline } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
+import { causeOf } from './causes';
 
 const CHANNELS = ['mail', 'push'] as const;
 
@@ -67,15 +71,19 @@ function Channel(props: SystemHealth['mail'] & { name: keyof SystemHealth }): Re
           {problems.map(({ reason, count, lastAt, retrying }) => (
             <Row
               key={`${reason} ${retrying}`}
-              title={reason}
+              title={t(`system.cause.${causeOf(reason)}`)}
               subtitle={t('system.problem', { count, time: format.instant(lastAt) })}
-              trailing={
+            >
+              <Inline wrap style={{ paddingTop: space.xs }}>
                 <Badge
                   tone={retrying ? 'warning' : 'danger'}
                   label={t(retrying ? 'system.retrying' : 'system.givenUp')}
                 />
-              }
-            />
+                <Text mono preset="caption" ink="muted">
+                  {reason}
+                </Text>
+              </Inline>
+            </Row>
           ))}
         </RowGroup>
       )}

@@ -11,8 +11,9 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { SplitView } from '../../ui/SplitView';
+import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { useIsWide } from '../../ui/theme';
+import { space, useIsWide } from '../../ui/theme';
 import { AssignmentForm } from './AssignmentForm';
 import { LookUp } from './LookUp';
 
@@ -37,13 +38,14 @@ export default function TeamScreen(): ReactElement {
       subtitle={member.email}
       selected={member.id === chosen?.id}
       onPress={() => setChosen(member)}
-      trailing={
+    >
+      <Inline style={{ paddingTop: space.xs }}>
         <Badge
           tone={member.unitName ? 'neutral' : 'info'}
           label={member.unitName ?? t(`common:role.${member.role}`)}
         />
-      }
-    />
+      </Inline>
+    </Row>
   );
   const list = (
     <ListScreen

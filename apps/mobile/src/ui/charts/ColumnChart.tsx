@@ -5,12 +5,20 @@ import { ChartFrame, type ChartPoint, type ChartProps } from './ChartFrame';
 
 const WIDEST_COLUMN = 40;
 
+/** The next figure that reads well at the top of an axis: 0.111 gives 0.12, and 347 gives 400. */
+function roundUp(value: number): number {
+  if (value === 0) return 0;
+  const magnitude = 10 ** Math.floor(Math.log10(value));
+  const step = value < 2 * magnitude ? magnitude / 5 : magnitude;
+  return Math.ceil(value / step - 1e-9) * step;
+}
+
 /** Upright bars for a series in time. */
 export function ColumnChart(props: ChartProps<ChartPoint>): ReactElement {
   const { accent } = useColours();
   const { points } = props;
   return (
-    <ChartFrame {...props} range={[0, Math.max(0, ...points.map(({ value }) => value))]}>
+    <ChartFrame {...props} range={[0, roundUp(Math.max(0, ...points.map(({ value }) => value)))]}>
       {({ width, y }) => {
         const band = width / points.length;
         const thickness = Math.min(WIDEST_COLUMN, band * 0.7);
