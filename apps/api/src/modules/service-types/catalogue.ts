@@ -7,6 +7,7 @@ import type { Handler } from '../../http/context';
 import { found, Problem } from '../../http/problem';
 import { recordAudit } from '../audit/record';
 import { pageByName } from '../units/by-name';
+import { lockAndFindTwin } from '../units/twin';
 
 const allTypes = prepared((db) => db.select().from(serviceTypes).prepare('all_service_types'));
 
@@ -15,6 +16,8 @@ export const listServiceTypes: Handler<'listServiceTypes'> = async ({ db, actor 
 
 export const createServiceType: Handler<'createServiceType'> = (ctx, { body }) =>
   ctx.transaction(async (tx) => {
+    const twin = await lockAndFindTwin(tx, serviceTypes, body);
+    if (twin) return twin;
     if ((await tx.$count(serviceTypes)) >= MAX_SERVICE_TYPES) {
       throw new Problem(409, 'too_many_service_types', { values: { max: MAX_SERVICE_TYPES } });
     }

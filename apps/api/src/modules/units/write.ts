@@ -17,6 +17,7 @@ import type { Handler, Input } from '../../http/context';
 import { fieldProblem, found, Problem } from '../../http/problem';
 import { recordAudit } from '../audit/record';
 import { withToday } from './read';
+import { lockAndFindTwin } from './twin';
 
 type UnitChange = Input<'updateUnit'>['body'];
 
@@ -65,10 +66,12 @@ export const createUnit: Handler<'createUnit'> = (ctx, { body }) =>
   ctx.transaction(async (tx) => {
     const timezone = knownZone(body.timezone);
     await checkServiceTypes(tx, body.serviceTypeIds);
+    const values = { ...body, timezone };
+    const twin = await lockAndFindTwin(tx, units, values);
+    if (twin) return withToday(twin, ctx.now);
     if ((await tx.$count(units)) >= MAX_UNITS) {
       throw new Problem(409, 'too_many_units', { values: { max: MAX_UNITS } });
     }
-    const values = { ...body, timezone };
     const unit = only(await tx.insert(units).values(values).returning());
     // Before today it offered nothing.
     await rememberCapacity(tx, { ...unit, active: false }, ctx.now);
