@@ -42,7 +42,7 @@ export function everyDay(range: TimeRange): WeeklyHours {
   return Object.fromEntries(WEEKDAYS.map((day) => [day, range])) as WeeklyHours;
 }
 
-function bodyOf<Body>({ status, body }: Answer<Body>): Body {
+export function bodyOf<Body>({ status, body }: Answer<Body>): Body {
   if (status >= 300) throw new Error(`The fixture was refused: ${JSON.stringify(body)}`);
   return body;
 }

@@ -7,16 +7,11 @@ import { ratings } from '../db/schema/ratings';
 import { lastCode } from './accounts';
 import type { TestApi } from './api';
 import type { Answer } from './caller';
-import { type Person, TEST_PASSWORD } from './fixtures';
+import { bodyOf, type Person, TEST_PASSWORD } from './fixtures';
 import { INTERNAL_NOTE, PERSONAL, riderWithHistory } from './personal-data';
 
-function accepted<Body>({ status, body }: Answer<Body>): Body {
-  if (status >= 300) throw new Error(`The scene was refused: ${JSON.stringify(body)}`);
-  return body;
-}
-
 function first<Item>(answer: Answer<{ items: Item[] }>): Item {
-  return only(accepted(answer).items.slice(0, 1));
+  return only(bodyOf(answer).items.slice(0, 1));
 }
 
 /** One rider at one unit, with a record of every kind that a route can name. */
@@ -49,7 +44,7 @@ export async function buildScene(api: TestApi) {
 
   await staff.api.addNote({ params: scheduled, body: { text: INTERNAL_NOTE } });
   const proposal = { description: PERSONAL.extraWork, priceMinor: 4500 };
-  const { extraWork } = accepted(
+  const { extraWork } = bodyOf(
     await staff.api.proposeExtraWork({ params: scheduled, body: proposal }),
   );
   const guestBooking = await make.guestBooking(workshop);
@@ -67,12 +62,12 @@ export async function buildScene(api: TestApi) {
     unrated,
     guestBooking,
     extraWork: only(extraWork),
-    claimCode: accepted(await staff.api.issueClaimCode({ params: guestBooking })).code,
-    entry: accepted(await owned.createLogbookEntry({ params, body: entry })),
-    closure: accepted(await staff.api.createClosure({ params: unit, body: closure })),
-    device: accepted(await owned.registerDevice({ body: device })),
+    claimCode: bodyOf(await staff.api.issueClaimCode({ params: guestBooking })).code,
+    entry: bodyOf(await owned.createLogbookEntry({ params, body: entry })),
+    closure: bodyOf(await staff.api.createClosure({ params: unit, body: closure })),
+    device: bodyOf(await owned.registerDevice({ body: device })),
     notice: first(await owned.listNotices()),
-    link: accepted(await owned.createRecordLink({ params })),
+    link: bodyOf(await owned.createRecordLink({ params })),
   };
 
   const newcomer = { name: 'Nuno Reis', email: 'nuno@example.com', password: TEST_PASSWORD };

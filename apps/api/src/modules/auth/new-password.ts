@@ -6,12 +6,12 @@ const SHORT_REPEAT = /^(.{1,4})\1+$/u;
 const RUNS = ['01234567890', '09876543210', 'abcdefghijklmnopqrstuvwxyz', 'qwertyuiop'];
 
 async function isCommon(password: string): Promise<boolean> {
-  const { dictionary } = await import('@zxcvbn-ts/language-common');
+  const { COMMON_PASSWORDS } = await import('./common-passwords');
   const plain = password.toLowerCase();
   return (
     SHORT_REPEAT.test(plain) ||
     RUNS.some((run) => run.includes(plain)) ||
-    dictionary['passwords-common'].includes(plain)
+    COMMON_PASSWORDS.includes(plain)
   );
 }
 
