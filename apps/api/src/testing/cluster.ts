@@ -1,7 +1,8 @@
 import { type ChildProcess, execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { rmSync } from 'node:fs';
+import { existsSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { findPostgres, freePort, required, unprivilegedWorkplace } from './programs';
@@ -56,14 +57,24 @@ export async function superviseSqlServer(child: ChildProcess, url: string): Prom
   };
 }
 
-/** A throw-away Postgres server on loopback. It skips syncing to disk unless `durable`. */
-export async function startCluster({ durable = false } = {}): Promise<Cluster> {
+export interface ClusterOptions {
+  /** Without it, nothing is synced to disk. */
+  durable?: boolean;
+  /** A data folder that outlives the server, and is used again if it exists. */
+  keptIn?: string;
+  settings?: Record<string, string>;
+}
+
+const INITDB_OPTIONS = ['-U', 'postgres', '--auth=trust', '--encoding=UTF8', '--no-locale'];
+
+/** A throw-away Postgres server on loopback. */
+export async function startCluster(wish: ClusterOptions = {}): Promise<Cluster> {
   const workplace = unprivilegedWorkplace('postgres');
-  execFileSync(
-    required(findPostgres('initdb'), 'Postgres'),
-    ['-D', 'data', '-U', 'postgres', '--auth=trust', '--encoding=UTF8', '--no-locale', '--no-sync'],
-    workplace,
-  );
+  const { durable = false, keptIn: data = join(workplace.cwd, 'data'), settings = {} } = wish;
+  if (!existsSync(data)) {
+    const initdb = required(findPostgres('initdb'), 'Postgres');
+    execFileSync(initdb, ['-D', data, ...INITDB_OPTIONS, '--no-sync'], workplace);
+  }
   const port = await freePort();
   const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
   const options = [
@@ -72,10 +83,11 @@ export async function startCluster({ durable = false } = {}): Promise<Cluster> {
     '--unix_socket_directories=',
     '--max_connections=300',
     `--fsync=${durable}`,
+    ...Object.entries(settings).map(([name, value]) => `--${name}=${value}`),
   ];
   const launch = (): Promise<StopProgram> => {
     const program = required(findPostgres('postgres'), 'Postgres');
-    const server = spawn(program, ['-D', 'data', ...options], workplace);
+    const server = spawn(program, ['-D', data, ...options], workplace);
     return superviseSqlServer(server, url);
   };
   let stop = await launch();
