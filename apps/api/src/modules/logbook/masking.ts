@@ -56,10 +56,10 @@ export function maskingFor(ownerName: string): Masking {
   const withoutOwner = (text: string): string =>
     text
       .replace(/\S+/g, (word) => (ADDRESS.test(word) ? MASK : word))
-      .replace(/[\p{L}\p{M}]+/gu, (word) => (names.has(plainWords(word)) ? MASK : word))
-      .replace(MASKS_IN_A_ROW, MASK);
+      .replace(/[\p{L}\p{M}]+/gu, (word) => (names.has(plainWords(word)) ? MASK : word));
   return {
-    model: withoutOwner,
-    description: (text) => withoutNumbers(withoutOwner(text.replace(CREDITED, MASK))),
+    model: (text) => withoutOwner(text).replace(MASKS_IN_A_ROW, MASK),
+    description: (text) =>
+      withoutNumbers(withoutOwner(text.replace(CREDITED, MASK))).replace(MASKS_IN_A_ROW, MASK),
   };
 }

@@ -1,10 +1,10 @@
-import { MAX_MOTORCYCLES } from '@kickstand/contract';
 import { eq } from 'drizzle-orm';
 import { violatedConstraint } from '../../db/errors';
 import { only } from '../../db/rows';
 import { motorcycles } from '../../db/schema/motorcycles';
 import type { Handler } from '../../http/context';
 import { fieldProblem, Problem } from '../../http/problem';
+import { refuseIfGarageFull } from '../bookings/keeper';
 import { lockOwner, lockOwnMotorcycle } from '../bookings/locks';
 import { readMotorcycle } from './read';
 
@@ -19,9 +19,7 @@ export const createMotorcycle: Handler<'createMotorcycle'> = (
 ) =>
   transaction(async (tx) => {
     if (!(await lockOwner(tx, actor.id))) throw new Problem(403, 'forbidden');
-    if ((await tx.$count(motorcycles, eq(motorcycles.ownerId, actor.id))) >= MAX_MOTORCYCLES) {
-      throw new Problem(409, 'garage_full', { values: { max: MAX_MOTORCYCLES } });
-    }
+    refuseIfGarageFull(await tx.$count(motorcycles, eq(motorcycles.ownerId, actor.id)));
     const values = { ...body, ownerId: actor.id, mileageAt: now, createdAt: now, updatedAt: now };
     return {
       ...only(await tx.insert(motorcycles).values(values).returning()),
