@@ -1,37 +1,66 @@
 import type { BodyOf, Motorcycle } from '@kickstand/contract';
-import { type UseQueryResult, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  type UseQueryResult,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { api } from './core/api';
+import { withSaved } from './with-saved';
 
-const key = ['motorcycles'] as const;
+/** A motorcycle's logbook is kept under its key, so whatever refreshes one refreshes the other. */
+export const garageKey = ['motorcycles'] as const;
 
 export function useMotorcycles(): UseQueryResult<Motorcycle[]> {
   return useQuery({
-    queryKey: key,
+    queryKey: garageKey,
     queryFn: async ({ signal }) => (await api.listMotorcycles({ signal })).items,
   });
 }
 
 /** Starts from the garage's copy, so a motorcycle is readable offline without having been opened. */
 export function useMotorcycle(id: string): UseQueryResult<Motorcycle> {
-  const garage = useQueryClient().getQueryState<Motorcycle[]>(key);
+  const garage = useQueryClient().getQueryState<Motorcycle[]>(garageKey);
   return useQuery({
-    queryKey: [...key, id],
+    queryKey: [...garageKey, id],
     queryFn: ({ signal }) => api.getMotorcycle({ params: { id }, signal }),
     initialData: garage?.data?.find((bike) => bike.id === id),
     initialDataUpdatedAt: garage?.dataUpdatedAt,
   });
 }
 
-export function useSaveMotorcycle(
-  bike?: Motorcycle,
-): (body: BodyOf<'createMotorcycle'>) => Promise<void> {
+function show(cache: QueryClient, saved: Motorcycle): void {
+  cache.setQueryData([...garageKey, saved.id], saved);
+  cache.setQueryData<Motorcycle[]>(garageKey, (garage) => withSaved(garage, saved));
+  cache.invalidateQueries({ queryKey: garageKey });
+}
+
+type Fields = BodyOf<'createMotorcycle'>;
+
+function changesTo(bike: Motorcycle, fields: Fields): Partial<Fields> {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([name, value]) => value !== bike[name as keyof Fields]),
+  );
+}
+
+/** An edit sends only what differs from `bike`, so an old copy cannot undo a newer reading. */
+export function useSaveMotorcycle(bike?: Motorcycle): (fields: Fields) => Promise<void> {
+  const cache = useQueryClient();
+  return async (fields) => {
+    const saved = await (bike
+      ? api.updateMotorcycle({ params: bike, body: changesTo(bike, fields) })
+      : api.createMotorcycle({ body: fields }));
+    show(cache, saved);
+  };
+}
+
+export function useUpdateOdometer(
+  bike: Motorcycle,
+): (body: BodyOf<'updateOdometer'>) => Promise<void> {
   const cache = useQueryClient();
   return async (body) => {
-    const saved = await (bike
-      ? api.updateMotorcycle({ params: bike, body })
-      : api.createMotorcycle({ body }));
-    cache.setQueryData([...key, saved.id], saved);
-    cache.invalidateQueries({ queryKey: key });
+    await api.updateOdometer({ params: bike, body });
+    show(cache, { ...bike, ...body });
   };
 }
 
@@ -39,6 +68,10 @@ export function useDeleteMotorcycle(id: string): () => Promise<void> {
   const cache = useQueryClient();
   return async () => {
     await api.deleteMotorcycle({ params: { id } });
-    cache.invalidateQueries({ queryKey: key, exact: true });
+    cache.removeQueries({ queryKey: [...garageKey, id] });
+    cache.setQueryData<Motorcycle[]>(garageKey, (garage) =>
+      garage?.filter((bike) => bike.id !== id),
+    );
+    cache.invalidateQueries({ queryKey: garageKey, exact: true });
   };
 }

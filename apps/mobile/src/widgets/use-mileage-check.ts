@@ -9,17 +9,17 @@ type Recorded = Pick<Motorcycle, 'mileageKm' | 'distanceUnit'>;
 /** Asks about a reading that is lower than the last, or so much higher that it looks like a typo. */
 export function useMileageCheck(
   recorded?: Recorded,
-): (typed: { mileageKm: number }) => Promise<boolean> {
+): (typed: Pick<Recorded, 'mileageKm'> & Partial<Recorded>) => Promise<boolean> {
   const { t } = useTranslation('rider');
   const format = useFormat();
-  return async ({ mileageKm }) => {
+  return async ({ mileageKm, distanceUnit = recorded?.distanceUnit }) => {
     if (!recorded) return true;
     if (mileageKm >= recorded.mileageKm && !isSurprisingJump(mileageKm, recorded.mileageKm))
       return true;
     return confirm({
-      title: t('checkMileage', { distance: format.distance(mileageKm, recorded.distanceUnit) }),
+      title: t('checkMileage', { distance: format.distance(mileageKm, distanceUnit) }),
       message: t('lastRecorded', {
-        distance: format.distance(recorded.mileageKm, recorded.distanceUnit),
+        distance: format.distance(recorded.mileageKm, distanceUnit),
       }),
       confirmLabel: t('mileageIsRight'),
     });

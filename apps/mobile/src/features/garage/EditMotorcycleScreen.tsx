@@ -14,14 +14,14 @@ import { MotorcycleForm } from './MotorcycleForm';
 export default function EditMotorcycleScreen({
   params,
 }: ScreenProps<'EditMotorcycle'>): ReactElement {
-  const { t } = useTranslation(['rider', 'common']);
+  const { t } = useTranslation(['rider', 'logbook', 'common']);
   const go = useGo();
   const query = useMotorcycle(params.id);
   const remove = useWrite(useDeleteMotorcycle(params.id), { onSuccess: () => go.tab('Garage') });
   const askToDelete = async (): Promise<void> => {
     const question = {
       title: t('deleteMotorcycle'),
-      message: t('deleteHint'),
+      message: `${t('logbook:deleteWarning')} ${t('deleteHint')}`,
       confirmLabel: t('common:delete'),
       destructive: true,
     };
@@ -33,8 +33,11 @@ export default function EditMotorcycleScreen({
         <AwaitingData query={query} />
       </Screen>
     );
+  // The first copy may be old. A newer one starts the form again, and the draft keeps what was typed.
+  const { model, plate, colour, year, mileageKm, distanceUnit } = query.data;
+  const version = JSON.stringify([model, plate, colour, year, mileageKm, distanceUnit]);
   return (
-    <MotorcycleForm bike={query.data}>
+    <MotorcycleForm key={version} bike={query.data}>
       <Button
         variant="danger"
         label={t('deleteMotorcycle')}

@@ -1,42 +1,15 @@
-import type { Motorcycle } from '@kickstand/contract';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMotorcycles } from '../../data/motorcycles';
-import { useFormat } from '../../i18n/use-format';
+import { Header } from '../../navigation/Header';
 import { useGo } from '../../navigation/use-go';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
 import { ListScreen } from '../../ui/ListScreen';
-import { Plate } from '../../ui/Plate';
-import { Inline, Stack } from '../../ui/Stack';
-import { StatusBadge } from '../../ui/StatusBadge';
-import { Text } from '../../ui/Text';
-import { BookButton } from './BookButton';
-
-function MotorcycleCard({ bike }: { bike: Motorcycle }): ReactElement {
-  const go = useGo();
-  const details = [bike.colour, bike.year, useFormat().distance(bike.mileageKm, bike.distanceUnit)];
-  return (
-    <Stack gap="sm">
-      <Card onPress={() => go.to('Motorcycle', { id: bike.id })}>
-        <Inline justify="space-between">
-          <Text preset="title">{bike.model}</Text>
-          <Plate plate={bike.plate} />
-        </Inline>
-        <Text ink="muted" figures>
-          {details.filter(Boolean).join(' · ')}
-        </Text>
-        {bike.activeBooking && (
-          <Inline>
-            <StatusBadge status={bike.activeBooking.status} />
-          </Inline>
-        )}
-      </Card>
-      <BookButton bike={bike} />
-    </Stack>
-  );
-}
+import { MotorcycleCard } from './MotorcycleCard';
+import { PortraitSkeleton } from './PortraitSkeleton';
 
 export default function GarageScreen(): ReactElement {
   const { t } = useTranslation('rider');
@@ -44,18 +17,25 @@ export default function GarageScreen(): ReactElement {
   const query = useMotorcycles();
   const add = (): void => go.to('AddMotorcycle');
   return (
-    <ListScreen
-      query={query}
-      items={query.data}
-      look="cards"
-      keyOf={(bike) => bike.id}
-      renderItem={(bike) => <MotorcycleCard bike={bike} />}
-      empty={
-        <EmptyState title={t('emptyGarage')}>
-          <Button variant="filled" label={t('addFirst')} onPress={add} />
-        </EmptyState>
-      }
-      footer={query.data?.length ? <Button label={t('addMotorcycle')} onPress={add} /> : undefined}
-    />
+    <>
+      <Header>
+        {query.data?.length ? (
+          <IconButton icon={Plus} ink="accent" label={t('addMotorcycle')} onPress={add} />
+        ) : null}
+      </Header>
+      <ListScreen
+        query={query}
+        items={query.data}
+        look="cards"
+        keyOf={(bike) => bike.id}
+        renderItem={(bike, index) => <MotorcycleCard bike={bike} leads={index === 0} />}
+        skeleton={<PortraitSkeleton />}
+        empty={
+          <EmptyState title={t('emptyGarage')}>
+            <Button variant="filled" label={t('addFirst')} onPress={add} />
+          </EmptyState>
+        }
+      />
+    </>
   );
 }

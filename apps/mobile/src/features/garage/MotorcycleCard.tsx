@@ -1,0 +1,73 @@
+import type { Motorcycle } from '@kickstand/contract';
+import Gauge from 'lucide-react-native/icons/gauge';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../i18n/use-format';
+import { useGo } from '../../navigation/use-go';
+import { Button } from '../../ui/Button';
+import { RowGroup } from '../../ui/Card';
+import { Inline, Stack } from '../../ui/Stack';
+import { StatusBadge } from '../../ui/StatusBadge';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { space } from '../../ui/theme';
+import { DueRow } from '../../widgets/DueRow';
+import { MotorcyclePortrait } from '../../widgets/MotorcyclePortrait';
+import { BookButton } from './BookButton';
+import { OdometerSheet } from './OdometerSheet';
+
+interface MotorcycleCardProps {
+  bike: Motorcycle;
+  /** The garage's one filled button is on this card. */
+  leads: boolean;
+}
+
+export function MotorcycleCard({ bike, leads }: MotorcycleCardProps): ReactElement {
+  const { t } = useTranslation('logbook');
+  const go = useGo();
+  const format = useFormat();
+  const [updating, setUpdating] = useState(false);
+  const { id, activeBooking: booking, nearestDue: due } = bike;
+  const isBooked = booking?.serviceTypeId === due?.serviceTypeId;
+  return (
+    <>
+      <RowGroup>
+        <Touchable onPress={() => go.to('Motorcycle', { id })} style={styles.portrait}>
+          <MotorcyclePortrait bike={bike}>
+            {booking && <StatusBadge status={booking.status} />}
+          </MotorcyclePortrait>
+        </Touchable>
+        {due && !isBooked && <DueRow bike={bike} due={due} />}
+        <Stack gap="sm" style={styles.actions}>
+          {booking && (
+            <Text preset="label">{`${booking.serviceName} · ${format.dateTime(booking)}`}</Text>
+          )}
+          <BookButton bike={bike} variant={leads ? 'filled' : undefined} />
+          <Inline justify="space-between">
+            <Button
+              needsConnection
+              variant="plain"
+              icon={Gauge}
+              label={t('odometer.update')}
+              onPress={() => setUpdating(true)}
+            />
+            <Button
+              variant="plain"
+              icon={NotebookText}
+              label={t('title')}
+              onPress={() => go.to('Logbook', { motorcycleId: id })}
+            />
+          </Inline>
+        </Stack>
+      </RowGroup>
+      {updating && <OdometerSheet bike={bike} onClose={() => setUpdating(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  portrait: { outlineOffset: -2 },
+  actions: { padding: space.lg, paddingBottom: space.sm },
+});
