@@ -53,7 +53,8 @@ export function toWire(route: Route, request: AnyRequest = {}): WireRequest {
     encodeURIComponent(request.params?.[name] ?? ''),
   );
   const query = Object.entries(request.query ?? {})
-    .filter(([, value]) => value !== undefined)
+    // A first page's missing cursor comes back from the saved cache as null.
+    .filter(([, value]) => value != null)
     .map(([name, value]) => `${name}=${encodeURIComponent(String(value))}`)
     .join('&');
   const headers: Record<string, string> = {};
