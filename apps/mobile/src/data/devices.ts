@@ -3,6 +3,8 @@ import { i18n } from '../i18n/i18n';
 import { useNotificationPermission } from '../platform/notification-permission';
 import { type PushDevice, push } from '../platform/push';
 import { api } from './core/api';
+import { openDraft } from './core/drafts';
+import { refusalOf } from './core/failure';
 
 const RETRY_PAUSE = 60_000;
 
@@ -53,20 +55,32 @@ function usePushDevice(): PushDevice | undefined {
   return allowed ? device : undefined;
 }
 
-/** Keeps the server's record of this device true: its token changes, and so may the permission. */
+/** Its id outlives a restart, since that is when a permission turns out to have been taken away. */
+async function replaceRegistration(device: PushDevice | undefined): Promise<void> {
+  const saved = openDraft<string>('device');
+  const id = device && (await api.registerDevice({ body: device })).id;
+  const previousId = saved.read();
+  if (previousId && previousId !== id) {
+    await api.removeDevice({ params: { id: previousId } }).catch((error: unknown) => {
+      if (refusalOf(error)?.status !== 404) throw error;
+    });
+  }
+  saved.write(id);
+}
+
+/**
+ * Keeps the server's record of this device true: its token changes, and so may the permission.
+ * A device that stayed on record without it would get pushes that nobody sees, in place of mail.
+ */
 export function useDeviceRegistration(): void {
+  const { state } = useNotificationPermission();
+  const isRefused = state === 'denied' || state === 'undetermined';
   const { platform, pushToken } = usePushDevice() ?? {};
-  const registeredId = useRef<string | undefined>(undefined);
   const [attempt, retry] = useRetry();
+
   // biome-ignore lint/correctness/useExhaustiveDependencies: a new attempt starts it afresh
   useEffect(() => {
-    async function register(): Promise<void> {
-      const body = platform && pushToken && { platform, pushToken };
-      const id = body ? (await api.registerDevice({ body })).id : undefined;
-      const previousId = registeredId.current;
-      registeredId.current = id;
-      if (previousId && previousId !== id) await api.removeDevice({ params: { id: previousId } });
-    }
-    register().catch(retry);
-  }, [platform, pushToken, attempt, retry]);
+    const device = platform && pushToken ? { platform, pushToken } : undefined;
+    if (device || isRefused) replaceRegistration(device).catch(retry);
+  }, [platform, pushToken, isRefused, attempt, retry]);
 }
