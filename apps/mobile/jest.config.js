@@ -22,4 +22,9 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`],
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 60_000,
+  // The query cache keeps free times for a minute, on a timer that outlives the last test.
+  forceExit: true,
+};

@@ -51,9 +51,13 @@ test('Successful booking', async ({ make, openAs }) => {
   await openTomorrow(page);
   await expectAccessible(page);
   await timeOption(page, '10:00').click();
+  await page.getByRole('textbox', { name: 'Describe the problem' }).fill('Chain is noisy');
+  await page.getByRole('textbox', { name: 'Phone' }).fill('912 345 678');
   await button(page, 'Confirm').click();
   await expect(shown(page, 'MNT-270308-0001')).toBeVisible();
-  await expectAccessible(page);
+  await expectAccessible(page, 'booked');
+  await button(page, 'View booking').click();
+  await expect(shown(page, 'Chain is noisy')).toBeVisible();
   expect((await rider.api.getMotorcycle({ params: bike })).body).toMatchObject({
     mileageKm: 8500,
     activeBooking: { startsAt: '2027-03-09T10:00:00.000Z' },
@@ -125,6 +129,30 @@ test('a confirm whose reply was lost books once, even after a restart', async ({
   await page.reload();
   await button(page, 'Confirm').click();
   await expect(shown(page, 'MNT-270308-0001')).toBeVisible();
+  expect((await rider.api.listBookings()).body.items).toHaveLength(1);
+});
+
+test('a draft changed after a lost reply ends at the booking that was made', async ({
+  make,
+  openAs,
+}) => {
+  await make.workshop();
+  const { rider } = await riderWithBike(make);
+  const page = await openAs(rider, '/', { serviceWorkers: 'block' });
+  await openTomorrow(page);
+  await timeOption(page, '10:00').click();
+  await page.route('**/api/v1/bookings', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await button(page, 'Confirm').click();
+  await expect(button(page, 'Retry')).toBeVisible();
+
+  await page.getByRole('button', { name: /9 March/ }).click();
+  await timeOption(page, '14:00').click();
+  await button(page, 'Confirm').click();
+
+  await expect(shown(page, /first confirm had gone through/)).toBeVisible();
+  await expect(shown(page, /9 March · 10:00/)).toBeVisible();
   expect((await rider.api.listBookings()).body.items).toHaveLength(1);
 });
 

@@ -1,4 +1,4 @@
-import type { BodyOf, Booking, BookingDetail, QueryOf, ReplyOf } from '@kickstand/contract';
+import type { Booking, BookingDetail, QueryOf, ReplyOf } from '@kickstand/contract';
 import {
   type InfiniteData,
   type UseInfiniteQueryResult,
@@ -7,63 +7,78 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { api } from './core/api';
 import { paged } from './core/cache';
+import { POLL_MS } from './refresh';
 
-const POLL_MS = 15_000;
-const CHANGED_BY_A_BOOKING = ['bookings', 'motorcycles', 'workshop', 'slots'];
+type History = InfiniteData<ReplyOf<'listBookings'>, string | undefined>;
+type Filter = QueryOf<'listBookings'>;
 
-export function useBooking(id: string): UseQueryResult<BookingDetail> {
-  return useQuery({
+const historyKey = ['bookings', 'history'] as const;
+
+function bookingQuery(id: string): {
+  queryKey: string[];
+  queryFn(context: { signal: AbortSignal }): Promise<BookingDetail>;
+} {
+  return {
     queryKey: ['bookings', id],
     queryFn: ({ signal }) => api.getBooking({ params: { id }, signal }),
-    refetchInterval: POLL_MS,
-  });
+  };
+}
+
+export function useBooking(id: string): UseQueryResult<BookingDetail> {
+  return useQuery({ ...bookingQuery(id), refetchInterval: POLL_MS });
+}
+
+/** Saves a booking's detail for offline reading before anyone opens it. */
+export function useKeepBookings(ids: readonly string[]): void {
+  const cache = useQueryClient();
+  const wanted = ids.join();
+  useEffect(() => {
+    for (const id of wanted.split(',').filter(Boolean)) {
+      void cache.prefetchQuery({ ...bookingQuery(id), staleTime: Number.POSITIVE_INFINITY });
+    }
+  }, [cache, wanted]);
+}
+
+/** History's copy of a booking, to show until its detail comes, or offline in its place. */
+export function useListedBooking(id: string): Booking | undefined {
+  return useQueryClient()
+    .getQueriesData<History>({ queryKey: historyKey })
+    .flatMap(([, history]) => history?.pages.flatMap((page) => page.items) ?? [])
+    .find((booking) => booking.id === id);
+}
+
+/** What the unfiltered history says of a filter, unless its missing pages could hold everything. */
+function narrowed(
+  all: History | undefined,
+  { motorcycleId, status, limit }: Filter,
+): History | undefined {
+  const items = all?.pages
+    .flatMap((page) => page.items)
+    .filter(
+      (booking) =>
+        (motorcycleId ?? booking.motorcycleId) === booking.motorcycleId &&
+        (status ?? booking.status) === booking.status,
+    );
+  if (!items || (items.length === 0 && all?.pages.at(-1)?.nextCursor)) return undefined;
+  return {
+    pages: [{ items: items.slice(0, Number(limit ?? items.length)), nextCursor: null }],
+    pageParams: [undefined],
+  };
 }
 
 export function useHistory(
-  filter: QueryOf<'listBookings'>,
+  filter: Filter,
 ): UseInfiniteQueryResult<InfiniteData<ReplyOf<'listBookings'>>> {
+  const all = useQueryClient().getQueryState<History>([...historyKey, {}]);
   return useInfiniteQuery({
     ...paged,
-    queryKey: ['bookings', 'history', filter],
+    queryKey: [...historyKey, filter],
     queryFn: ({ pageParam: cursor, signal }) =>
       api.listBookings({ query: { ...filter, cursor }, signal }),
+    initialData: () => narrowed(all?.data, filter),
+    initialDataUpdatedAt: all?.dataUpdatedAt,
   });
-}
-
-export function useAgenda(id: string, date: string): UseQueryResult<ReplyOf<'getAgenda'>> {
-  return useQuery({
-    queryKey: ['workshop', id, date],
-    queryFn: ({ signal }) => api.getAgenda({ params: { id }, query: { date }, signal }),
-    refetchInterval: POLL_MS,
-  });
-}
-
-interface BookingWrites {
-  create(body: BodyOf<'createBooking'>, idempotencyKey: string): Promise<Booking>;
-  changeStatus(id: string, body: BodyOf<'changeBookingStatus'>): Promise<unknown>;
-  correctMileage(id: string, body: BodyOf<'correctBookingMileage'>): Promise<unknown>;
-  rate(booking: BookingDetail, body: BodyOf<'createRating'>): Promise<unknown>;
-}
-
-export function useBookingWrites(): BookingWrites {
-  const cache = useQueryClient();
-  // After a refusal too: it usually means that the screen was out of date.
-  const refresh = (): void => {
-    for (const root of CHANGED_BY_A_BOOKING) cache.invalidateQueries({ queryKey: [root] });
-  };
-  const show = (booking: BookingDetail): unknown =>
-    cache.setQueryData(['bookings', booking.id], booking);
-  return {
-    create: (body, idempotencyKey) => api.createBooking({ body, idempotencyKey }).finally(refresh),
-    changeStatus: (id, body) =>
-      api.changeBookingStatus({ params: { id }, body }).then(show).finally(refresh),
-    correctMileage: (id, body) =>
-      api.correctBookingMileage({ params: { id }, body }).then(show).finally(refresh),
-    rate: (booking, body) =>
-      (booking.rating ? api.updateRating : api.createRating)({ params: { id: booking.id }, body })
-        .then((rating) => show({ ...booking, rating }))
-        .finally(refresh),
-  };
 }

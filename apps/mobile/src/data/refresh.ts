@@ -1,7 +1,9 @@
 import { type Query, type QueryClient, useQueryClient } from '@tanstack/react-query';
 
 /** The queries that a change to a booking may have made wrong, by the start of their key. */
-const LIVE_KEYS: readonly unknown[] = ['bookings', 'motorcycles', 'workshop', 'notices'];
+const LIVE_KEYS: readonly unknown[] = ['bookings', 'motorcycles', 'workshop', 'notices', 'slots'];
+/** How often a booking's own screen asks, and every screen while there is no stream. */
+export const POLL_MS = 15_000;
 /** One slow read may hold back the next refresh for this long. */
 const LONGEST_WAIT = 2_000;
 

@@ -3,19 +3,22 @@ import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { api } from './core/api';
 import { transient } from './core/cache';
 
-export function useAvailability(id: string, serviceTypeId: string): UseQueryResult<CalendarDay[]> {
+/** The service to be booked, or the booking to be moved. */
+export type WantedWork = QueryOf<'getAvailability'>;
+
+export function useAvailability(id: string, query: WantedWork): UseQueryResult<CalendarDay[]> {
   return useQuery({
     ...transient,
-    queryKey: ['slots', id, serviceTypeId],
+    queryKey: ['slots', id, 'calendar', query],
     queryFn: async ({ signal }) =>
-      (await api.getAvailability({ params: { id }, query: { serviceTypeId }, signal })).items,
+      (await api.getAvailability({ params: { id }, query, signal })).items,
   });
 }
 
 export function useSlots(id: string, query: QueryOf<'listSlots'>): UseQueryResult<Slot[]> {
   return useQuery({
     ...transient,
-    queryKey: ['slots', id, query],
+    queryKey: ['slots', id, 'day', query],
     queryFn: async ({ signal }) => (await api.listSlots({ params: { id }, query, signal })).items,
   });
 }

@@ -7,7 +7,7 @@ export const NEW = 'new';
 /** A list's chosen item: beside the list on a wide screen, and otherwise on a screen of its own. */
 export function useChosen(
   params: { id?: string } | undefined,
-  screen: 'Unit' | 'ServiceType' | 'UnitRatings',
+  screen: 'Unit' | 'ServiceType' | 'UnitRatings' | 'StaffBooking',
 ): [chosenId: string | undefined, choose: (id: string) => void] {
   const go = useGo();
   const wide = useIsWide();

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { makeStyles, radius, space, TARGET } from './theme';
+import { useIsWide } from './theme/index';
 
 export interface Option<Value> {
   value: Value;
@@ -24,12 +25,10 @@ interface ChipsProps<Value> {
 export function Chips<Value>(props: ChipsProps<Value>): ReactElement {
   const { label, options, value, onChange, layout = 'wrap' } = props;
   const styles = useStyles();
+  // A mouse has no easy way to scroll sideways, and a wide screen has the room to wrap.
+  const scrolls = !useIsWide() && layout === 'scroll';
   const group = (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      style={[styles.group, layout !== 'scroll' && styles.wrapping]}
-    >
+    <View role="radiogroup" aria-label={label} style={[styles.group, !scrolls && styles.wrapping]}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -48,7 +47,7 @@ export function Chips<Value>(props: ChipsProps<Value>): ReactElement {
       })}
     </View>
   );
-  if (layout !== 'scroll') return group;
+  if (!scrolls) return group;
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
       {group}

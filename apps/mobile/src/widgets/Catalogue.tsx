@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { Input } from '../ui/fields/Input';
+import { SearchBox } from '../ui/fields/SearchBox';
 import { searchable } from '../ui/fields/SelectField';
 import { ListScreen } from '../ui/ListScreen';
 import type { Query } from '../ui/QueryState';
@@ -33,14 +33,7 @@ export function Catalogue<Item extends { id: string }>(props: CatalogueProps<Ite
   const count = query.data?.length ?? 0;
   const wanted = searchable(search.trim());
   const searchBox = count > FITS_WITHOUT_SEARCH && (
-    <Input
-      hideLabel
-      label={t('form.search')}
-      placeholder={t('form.search')}
-      icon={Search}
-      value={search}
-      onChangeText={setSearch}
-    />
+    <SearchBox label={t('form.search')} value={search} onChangeText={setSearch} />
   );
   const list = (
     <ListScreen

@@ -12,7 +12,7 @@ import { currentUser } from './session';
 import { serializeCache } from './snapshot';
 
 /** Raise this when a release changes the shape of a reply, so that saved copies are dropped. */
-const FORMAT = 1;
+const FORMAT = 2;
 
 /** Spread into a query whose answer is useless later, such as free times or a search. */
 export const transient = { meta: { transient: true }, gcTime: MINUTE, staleTime: 0 };

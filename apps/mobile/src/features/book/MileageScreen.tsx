@@ -1,16 +1,18 @@
 import type { Motorcycle } from '@kickstand/contract';
 import { invalid, mileageField, mileageRefusal } from '@kickstand/domain';
+import { offersService } from '@kickstand/domain/scheduling/offer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useApiForm } from '../../data/core/use-api-form';
 import { useMotorcycle } from '../../data/motorcycles';
+import { joined } from '../../i18n/joined';
+import { useFormat } from '../../i18n/use-format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/use-go';
 import { Form, SubmitButton } from '../../ui/fields/Form';
 import { MileageField } from '../../ui/fields/NumberField';
-import { AwaitingData } from '../../ui/QueryState';
-import { Screen } from '../../ui/Screen';
+import { WithData } from '../../ui/WithData';
 import { useMileageCheck } from '../../widgets/use-mileage-check';
 import { Step } from './Step';
 import { useBookingDraft } from './use-booking-draft';
@@ -18,6 +20,7 @@ import { useBookingDraft } from './use-booking-draft';
 function MileageStep({ bike }: { bike: Motorcycle }): ReactElement {
   const { t } = useTranslation('rider');
   const go = useGo();
+  const format = useFormat();
   const [draft, update] = useBookingDraft(bike.id);
   const notLower = v.rawCheck<number>(({ dataset, addIssue }) => {
     const refusal = dataset.typed && mileageRefusal(dataset.value, bike);
@@ -28,16 +31,30 @@ function MileageStep({ bike }: { bike: Motorcycle }): ReactElement {
     defaults: { mileageKm: Math.max(draft.mileageKm ?? 0, bike.mileageKm) },
     draft: `book-mileage:${bike.id}`,
     confirm: useMileageCheck(bike),
-    save: async (reading) => update(reading),
-    onSuccess: () => go.to('BookService', { motorcycleId: bike.id }),
+    async save(reading) {
+      const { unit, service, isServicePreset } = draft;
+      update({ ...reading, isServicePreset: false });
+      return (
+        isServicePreset && unit && service && offersService(unit, { ...service, active: true })
+      );
+    },
+    onSuccess: (hasService) =>
+      go.to(hasService ? 'BookTime' : 'BookService', { motorcycleId: bike.id }),
   });
   return (
-    <Step step={2} title={bike.model} footer={<SubmitButton form={form} label={t('next')} />}>
+    <Step
+      step={2}
+      title={t('ask.mileage')}
+      subtitle={joined(bike.model, draft.unit?.name, draft.isServicePreset && draft.service?.name)}
+      footer={<SubmitButton form={form} label={t('next')} />}
+    >
       <Form form={form}>
         <MileageField
           form={form}
           name="mileageKm"
           label={t('mileage')}
+          hint={t('lastRecorded', { distance: format.distance(bike.mileageKm, bike.distanceUnit) })}
+          enterKeyHint="go"
           unit={bike.distanceUnit}
           recordedKm={bike.mileageKm}
         />
@@ -47,12 +64,9 @@ function MileageStep({ bike }: { bike: Motorcycle }): ReactElement {
 }
 
 export default function MileageScreen({ params }: ScreenProps<'BookMileage'>): ReactElement {
-  const query = useMotorcycle(params.motorcycleId);
-  return query.data ? (
-    <MileageStep key={query.data.mileageKm} bike={query.data} />
-  ) : (
-    <Screen query={query}>
-      <AwaitingData query={query} />
-    </Screen>
+  return (
+    <WithData query={useMotorcycle(params.motorcycleId)}>
+      {(bike) => <MileageStep key={bike.mileageKm} bike={bike} />}
+    </WithData>
   );
 }

@@ -20,7 +20,7 @@ export default function ServiceScreen({ params }: ScreenProps<'BookService'>): R
   const [{ unit, service: chosen }, update] = useBookingDraft(params.motorcycleId);
   const offered = query.data?.filter((service) => unit && offersService(unit, service));
   return (
-    <Step step={3} title={t('service')}>
+    <Step step={3} title={t('ask.service')} subtitle={unit?.name}>
       {unit && (
         <QueryState query={query}>
           {() =>
@@ -30,7 +30,7 @@ export default function ServiceScreen({ params }: ScreenProps<'BookService'>): R
                   <Row
                     key={service.id}
                     title={service.name}
-                    subtitle={format.duration(service.durationMinutes)}
+                    subtitle={t('about', { duration: format.duration(service.durationMinutes) })}
                     selected={service.id === chosen?.id}
                     onPress={() => {
                       update({ service });

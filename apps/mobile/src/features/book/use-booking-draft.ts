@@ -1,13 +1,14 @@
-import type { Slot, Unit } from '@kickstand/contract';
+import type { Unit } from '@kickstand/contract';
 import { useDraft } from '../../data/core/drafts';
+import type { DatedSlot } from '../../widgets/SlotPicker';
 
 interface BookingDraft {
   unit?: Pick<Unit, 'id' | 'name' | 'timezone' | 'serviceTypeIds'>;
   mileageKm?: number;
   service?: { id: string; name: string };
-  slot?: Slot & { localDate: string };
-  /** Kept until the outcome of a confirm is known, so that a retry cannot book twice. */
-  idempotencyKey?: string;
+  /** The service came with the link that opened the stepper, so its step is passed over once. */
+  isServicePreset?: boolean;
+  slot?: DatedSlot;
 }
 
 export function useBookingDraft(motorcycleId: string): ReturnType<typeof useDraft<BookingDraft>> {

@@ -1,59 +1,67 @@
 import type { BookingDetail } from '@kickstand/contract';
-import { canEditRating, isActive, isInCancelWindow } from '@kickstand/domain';
+import { canEditRating, isActive } from '@kickstand/domain';
+import BellOffIcon from 'lucide-react-native/icons/bell-off';
+import StarIcon from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBooking, useBookingWrites } from '../../data/bookings';
-import { useAddToCalendar } from '../../data/calendar';
+import { useBooking, useListedBooking } from '../../data/bookings';
 import { useNow } from '../../data/core/clock';
-import { useWrite } from '../../data/core/use-write';
-import { describe } from '../../i18n/problems';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/use-go';
 import { useNotificationPermission } from '../../platform/notification-permission';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { confirm } from '../../ui/confirm';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Stars } from '../../ui/Stars';
 import { Text } from '../../ui/Text';
-import { BookingSummary } from '../../widgets/BookingSummary';
+import { AnswerButtons } from '../../widgets/booking/AnswerButtons';
+import { BookingCard } from '../../widgets/booking/BookingCard';
+import { BookingTimeline } from '../../widgets/booking/BookingTimeline';
+import { Completion } from '../../widgets/booking/Completion';
+import { ExtraWorkList } from '../../widgets/booking/ExtraWorkList';
+import { CallButton } from '../../widgets/CallButton';
+import { ScheduledActions } from './ScheduledActions';
 
-function CancelButton({ booking }: { booking: BookingDetail }): ReactElement {
-  const { t } = useTranslation('rider');
-  const cancel = useWrite(useBookingWrites().changeStatus);
-  const { phone } = booking.unit;
-  const rule = [describe('cancel_window_closed'), phone && t('callUnit', { phone })]
-    .filter(Boolean)
-    .join(' ');
-  const label = t('cancelBooking');
-  const now = useNow();
-  const ask = async (): Promise<void> => {
-    const question = {
-      title: label,
-      confirmLabel: label,
-      cancelLabel: t('keepBooking'),
-      destructive: true,
-    };
-    if (await confirm(question)) await cancel.run(booking.id, { toStatus: 'cancelled' });
-  };
+export default function BookingScreen({ params }: ScreenProps<'Booking'>): ReactElement {
+  const query = useBooking(params.id);
+  const listed = useListedBooking(params.id);
   return (
-    <Button
-      variant="danger"
-      label={label}
-      needsConnection
-      busy={cancel.busy}
-      onPress={ask}
-      disabledReason={isInCancelWindow(booking, now) ? undefined : rule}
-    />
+    <Screen query={query}>
+      {!query.data && listed && <BookingCard booking={listed} />}
+      <QueryState query={query}>{(booking) => <BookingContent booking={booking} />}</QueryState>
+    </Screen>
   );
 }
 
-function CalendarButton({ booking }: { booking: BookingDetail }): ReactElement {
+function BookingContent({ booking }: { booking: BookingDetail }): ReactElement {
   const { t } = useTranslation('rider');
-  const { run, busy } = useAddToCalendar(booking);
-  return <Button label={t('addToCalendar')} needsConnection busy={busy} onPress={() => run()} />;
+  const { id, status, unit } = booking;
+  const isDenied = useNotificationPermission().state === 'denied';
+  const labels = { approve: t('extra.approve'), decline: t('extra.decline') };
+  const firstOpen = isActive(status) ? booking.extraWork.find((work) => !work.answer) : undefined;
+  const extraWork = (
+    <ExtraWorkList
+      booking={booking}
+      renderActions={(work) => (
+        <AnswerButtons bookingId={id} work={work} labels={labels} leading={work === firstOpen} />
+      )}
+    />
+  );
+  return (
+    <>
+      {isDenied && <Banner icon={BellOffIcon} message={t('notificationsOff')} />}
+      {firstOpen && extraWork}
+      <BookingCard booking={booking} />
+      {status === 'completed' && <RatingActions booking={booking} />}
+      <Completion booking={booking} />
+      {!firstOpen && extraWork}
+      <BookingTimeline booking={booking} />
+      {status === 'scheduled' && <ScheduledActions booking={booking} />}
+      {status === 'in_progress' && unit.phone ? <CallButton phone={unit.phone} /> : null}
+    </>
+  );
 }
 
 function RatingActions({ booking: { id, rating } }: { booking: BookingDetail }): ReactElement {
@@ -61,37 +69,17 @@ function RatingActions({ booking: { id, rating } }: { booking: BookingDetail }):
   const go = useGo();
   const now = useNow();
   const open = (): void => go.to('Rate', { id });
-  if (!rating) return <Button variant="filled" label={t('rate')} needsConnection onPress={open} />;
-  return (
-    <Section title={t('stars')}>
-      <Stars value={rating.stars} />
-      {rating.comment && <Text>{rating.comment}</Text>}
-      {canEditRating(rating, now) && (
-        <Button label={t('editRating')} needsConnection onPress={open} />
-      )}
-    </Section>
+  if (!rating)
+    return (
+      <Button variant="filled" icon={StarIcon} label={t('rate')} needsConnection onPress={open} />
+    );
+  const edit = canEditRating(rating, now) && (
+    <Button variant="plain" label={t('editRating')} needsConnection onPress={open} />
   );
-}
-
-export default function BookingScreen({ params }: ScreenProps<'Booking'>): ReactElement {
-  const { t } = useTranslation('rider');
-  const query = useBooking(params.id);
-  const isDenied = useNotificationPermission().state === 'denied';
   return (
-    <Screen query={query}>
-      <QueryState query={query}>
-        {(booking) => (
-          <>
-            <BookingSummary booking={booking} />
-            {isDenied && isActive(booking.status) && (
-              <Banner tone="info" message={t('notificationsOff')} />
-            )}
-            {booking.status === 'scheduled' && <CalendarButton booking={booking} />}
-            {booking.status === 'scheduled' && <CancelButton booking={booking} />}
-            {booking.status === 'completed' && <RatingActions booking={booking} />}
-          </>
-        )}
-      </QueryState>
-    </Screen>
+    <Section title={t('stars')} action={edit}>
+      <Stars value={rating.stars} size={24} />
+      {rating.comment ? <Text>{rating.comment}</Text> : null}
+    </Section>
   );
 }

@@ -2,21 +2,25 @@ import { type BookingDetail, newRatingSchema } from '@kickstand/contract';
 import { MAX_COMMENT_LENGTH } from '@kickstand/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBooking, useBookingWrites } from '../../data/bookings';
+import { useBookingWrites } from '../../data/booking-writes';
+import { useBooking } from '../../data/bookings';
 import { useApiForm } from '../../data/core/use-api-form';
+import { joined } from '../../i18n/joined';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/use-go';
 import { toast } from '../../platform/toast';
 import { StarsField } from '../../ui/fields/ChoiceField';
 import { Form, SubmitButton } from '../../ui/fields/Form';
 import { TextArea } from '../../ui/fields/TextField';
-import { AwaitingData } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { WithData } from '../../ui/WithData';
 
 function RatingForm({ booking }: { booking: BookingDetail }): ReactElement {
   const { t } = useTranslation('rider');
   const go = useGo();
-  const { rate } = useBookingWrites();
+  const { rate } = useBookingWrites(booking.id);
   const form = useApiForm({
     schema: newRatingSchema,
     defaults: { stars: booking.rating?.stars, comment: booking.rating?.comment ?? '' },
@@ -29,6 +33,12 @@ function RatingForm({ booking }: { booking: BookingDetail }): ReactElement {
   });
   return (
     <Screen footer={<SubmitButton form={form} label={t('submit')} />}>
+      <Stack gap="xs">
+        <Text preset="title" heading={2}>
+          {booking.serviceName}
+        </Text>
+        <Text ink="muted">{joined(booking.model, booking.unit.name)}</Text>
+      </Stack>
       <Form form={form}>
         <StarsField form={form} name="stars" label={t('stars')} />
         <TextArea
@@ -44,12 +54,9 @@ function RatingForm({ booking }: { booking: BookingDetail }): ReactElement {
 }
 
 export default function RateScreen({ params }: ScreenProps<'Rate'>): ReactElement {
-  const query = useBooking(params.id);
-  return query.data ? (
-    <RatingForm booking={query.data} />
-  ) : (
-    <Screen query={query}>
-      <AwaitingData query={query} />
-    </Screen>
+  return (
+    <WithData query={useBooking(params.id)}>
+      {(booking) => <RatingForm booking={booking} />}
+    </WithData>
   );
 }

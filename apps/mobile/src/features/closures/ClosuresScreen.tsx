@@ -92,7 +92,6 @@ function ClosureCard({ closure }: { closure: Closure }): ReactElement {
   );
 }
 
-/** Only the unit's staff may move or cancel a booking, so only they can open one. */
 function Hits({ closure: { bookings } }: { closure: Closure }): ReactElement {
   const { t } = useTranslation('admin');
   const go = useGo();
@@ -105,7 +104,7 @@ function Hits({ closure: { bookings } }: { closure: Closure }): ReactElement {
         title={t('closures.hits', { count: bookings.total })}
         message={t(isStaff ? 'closures.hitsForStaff' : 'closures.hitsForAdmin')}
       />
-      <MisfitList misfits={bookings} onOpen={isStaff ? open : undefined} />
+      <MisfitList misfits={bookings} onOpen={open} />
     </Stack>
   );
 }

@@ -16,8 +16,8 @@ import { Form, SubmitButton } from '../../ui/fields/Form';
 import { TextField } from '../../ui/fields/TextField';
 import { TimeField } from '../../ui/fields/TimeField';
 import { ToggleField } from '../../ui/fields/Toggle';
-import { AwaitingData } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
+import { WithData } from '../../ui/WithData';
 import { useMisfitReview } from '../../widgets/Misfits';
 import { UnitLine } from './UnitLine';
 
@@ -37,12 +37,8 @@ const formSchema = v.pipe(
 );
 
 export default function NewClosureScreen({ params }: ScreenProps<'NewClosure'>): ReactElement {
-  const query = useUnit(params.unitId);
-  if (query.data) return <ClosureForm unit={query.data} />;
   return (
-    <Screen query={query}>
-      <AwaitingData query={query} />
-    </Screen>
+    <WithData query={useUnit(params.unitId)}>{(unit) => <ClosureForm unit={unit} />}</WithData>
   );
 }
 

@@ -13,7 +13,7 @@ import { BookingRow } from '../../widgets/BookingRow';
 import { StatusFilter } from '../../widgets/StatusFilter';
 
 export default function HistoryScreen({ params }: ScreenProps<'History'>): ReactElement {
-  const { t } = useTranslation(['rider', 'common']);
+  const { t } = useTranslation('rider');
   const go = useGo();
   const motorcycleId = params?.motorcycleId;
   const status = BOOKING_STATUSES.find((known) => known === params?.status);
@@ -30,13 +30,18 @@ export default function HistoryScreen({ params }: ScreenProps<'History'>): React
       renderItem={(booking) => (
         <BookingRow booking={booking} onPress={() => go.to('Booking', { id: booking.id })} />
       )}
-      empty={<EmptyState title={t('emptyHistory')} />}
+      empty={
+        <EmptyState
+          title={t(motorcycleId || status ? 'noneMatch' : 'noBookings')}
+          message={t('emptyHistory')}
+        />
+      }
       header={
         <Stack gap="sm">
           <Chips
             label={t('motorcycle')}
             layout="scroll"
-            options={[{ value: undefined, label: t('common:all') }, ...bikes]}
+            options={[{ value: undefined, label: t('allMotorcycles') }, ...bikes]}
             value={motorcycleId}
             onChange={(id) => go.setParams({ motorcycleId: id })}
           />

@@ -1,6 +1,7 @@
 import type { Unit } from '@kickstand/contract';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import SquareKanbanIcon from 'lucide-react-native/icons/square-kanban';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -69,10 +70,15 @@ function SaveButton({ form }: { form: UnitFormState }): ReactElement {
 }
 
 function UnitLinks({ unitId }: { unitId: string }): ReactElement {
-  const { t } = useTranslation('admin');
+  const { t } = useTranslation(['admin', 'staff']);
   const go = useGo();
   return (
     <Inline wrap>
+      <Button
+        icon={SquareKanbanIcon}
+        label={t('staff:agenda.tab')}
+        onPress={() => go.to('UnitAgenda', { unitId })}
+      />
       <Button
         icon={CalendarOff}
         label={t('closures.title')}

@@ -9,7 +9,7 @@ export type RiderScreens = {
   AddMotorcycle: undefined;
   Motorcycle: { id: string };
   EditMotorcycle: { id: string };
-  Book: OfMotorcycle;
+  Book: OfMotorcycle & { unitId?: string; serviceTypeId?: string };
   BookMileage: OfMotorcycle;
   BookService: OfMotorcycle;
   BookTime: OfMotorcycle;
@@ -17,4 +17,6 @@ export type RiderScreens = {
   Booked: { id: string };
   Booking: { id: string };
   Rate: { id: string };
+  Reschedule: { id: string };
+  Claim: undefined;
 };

@@ -20,5 +20,6 @@ export const notices: Area = {
   background: [
     { for: ROLES, load: () => import('../../features/live/LiveUpdates') },
     { for: ['owner'], load: () => import('../../features/live/PushUpdates') },
+    { for: ['owner'], load: () => import('../../features/live/OfflineCopies') },
   ],
 };

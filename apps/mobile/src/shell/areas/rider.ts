@@ -95,6 +95,20 @@ export const rider: Area = {
       load: () => import('../../features/booking/BookingScreen'),
     },
     {
+      name: 'Reschedule',
+      path: 'bookings/:id/reschedule',
+      for: ['owner', 'staff'],
+      title: (t) => t('rider:reschedule.title'),
+      load: () => import('../../features/reschedule/RescheduleScreen'),
+    },
+    {
+      name: 'Claim',
+      path: 'claim',
+      for: ['owner'],
+      title: (t) => t('rider:claim.title'),
+      load: () => import('../../features/claim/ClaimScreen'),
+    },
+    {
       name: 'Rate',
       path: 'bookings/:id/rating',
       for: ['owner'],

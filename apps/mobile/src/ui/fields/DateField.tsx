@@ -2,6 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { DateStyle } from '../../i18n/format';
 import { useFormat } from '../../i18n/use-format';
 import { Button } from '../Button';
 import { type DateLimits, MonthGrid } from '../MonthGrid';
@@ -11,11 +12,12 @@ import { PickerButton, type PickerProps } from './PickerButton';
 
 interface DatePickerProps extends PickerProps<string>, DateLimits {
   onClear?: (() => void) | undefined;
+  dateStyle?: DateStyle;
 }
 
 /** A calendar date, `YYYY-MM-DD`, chosen from a month's grid. */
 export function DatePicker(props: DatePickerProps): ReactElement {
-  const { value, onChange, onClear, today, min, max, ...frame } = props;
+  const { value, onChange, onClear, today, min, max, dateStyle, ...frame } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const [open, setOpen] = useState(false);
@@ -29,7 +31,7 @@ export function DatePicker(props: DatePickerProps): ReactElement {
     <>
       <PickerButton
         {...frame}
-        chosen={value ? format.date(value) : undefined}
+        chosen={value ? format.date(value, dateStyle) : undefined}
         icon={CalendarDays}
         onPress={() => setOpen(true)}
       />

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,8 +11,8 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { space, TARGET } from '../theme';
 import { type FieldProps, useField } from './field';
-import { Input } from './Input';
 import { PickerButton, type PickerProps } from './PickerButton';
+import { SearchBox } from './SearchBox';
 
 interface Options<Value> {
   options: readonly Option<Value>[];
@@ -66,17 +65,7 @@ function OptionList<Value>(props: PickerProps<Value> & Options<Value>): ReactEle
   );
   return (
     <>
-      {long && (
-        <Input
-          hideLabel
-          label={t('form.search')}
-          placeholder={t('form.search')}
-          icon={Search}
-          autoCorrect={false}
-          value={search}
-          onChangeText={setSearch}
-        />
-      )}
+      {long && <SearchBox label={t('form.search')} value={search} onChangeText={setSearch} />}
       <FlatList
         role="radiogroup"
         aria-label={label}

@@ -1,0 +1,107 @@
+import type { Unit } from '@kickstand/contract';
+import { offersService } from '@kickstand/domain/scheduling/offer';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useIsLiftFree } from '../../../data/counter';
+import { useServiceTypes } from '../../../data/service-types';
+import { joined } from '../../../i18n/joined';
+import { useFormat } from '../../../i18n/use-format';
+import { Banner } from '../../../ui/Banner';
+import { ChoiceField } from '../../../ui/fields/ChoiceField';
+import { FieldFrame } from '../../../ui/fields/FieldFrame';
+import { useField } from '../../../ui/fields/field';
+import { SelectField } from '../../../ui/fields/SelectField';
+import { ToggleField } from '../../../ui/fields/Toggle';
+import { QueryState } from '../../../ui/QueryState';
+import { Bone } from '../../../ui/Skeleton';
+import { Text } from '../../../ui/Text';
+import { useIsWide } from '../../../ui/theme/index';
+import { type DatedSlot, SlotPicker } from '../../../widgets/SlotPicker';
+import type { CounterForm, CounterValues } from './counter-values';
+
+interface WorkFieldsProps {
+  form: CounterForm;
+  unit: Unit;
+}
+
+const FITS_AS_CHIPS = 8;
+
+/** The service and, for a phone booking, its time; for a walk-in, whether a lift is free. */
+export function WorkFields({ form, unit }: WorkFieldsProps): ReactElement {
+  const { t } = useTranslation('staff');
+  const [source, serviceTypeId] = useWatch({
+    control: form.control,
+    name: ['source', 'serviceTypeId'],
+  });
+  return (
+    <>
+      <QueryState query={useServiceTypes()} skeleton={<Bone height={72} />}>
+        {(services) => {
+          const options = services
+            .filter((service) => offersService(unit, service))
+            .map(({ id, name }) => ({ value: id, label: name }));
+          const ServiceField = options.length > FITS_AS_CHIPS ? SelectField : ChoiceField;
+          return (
+            <ServiceField
+              form={form}
+              name="serviceTypeId"
+              label={t('counter.service')}
+              options={options}
+            />
+          );
+        }}
+      </QueryState>
+      {source === 'phone' && <SlotField form={form} unit={unit} serviceTypeId={serviceTypeId} />}
+      {source === 'walk_in' && serviceTypeId && (
+        <LiftWarning unitId={unit.id} serviceTypeId={serviceTypeId} />
+      )}
+      {source === 'walk_in' && (
+        <ToggleField form={form} name="startNow" label={t('counter.startNow')} />
+      )}
+    </>
+  );
+}
+
+function SlotField({
+  form,
+  unit,
+  serviceTypeId,
+}: WorkFieldsProps & { serviceTypeId: string | undefined }): ReactElement {
+  const { t } = useTranslation('staff');
+  const format = useFormat();
+  const { value, onChange, error } = useField<DatedSlot, CounterValues>({ form, name: 'startsAt' });
+  const chosen = value && (
+    <Text preset="label" ink="accent">
+      {format.dateTime(value)}
+    </Text>
+  );
+  return (
+    <FieldFrame
+      label={joined(t('counter.when'), format.zone(unit.timezone))}
+      corner={chosen}
+      error={error}
+    >
+      <SlotPicker
+        compact={!useIsWide()}
+        unitId={unit.id}
+        work={{ serviceTypeId }}
+        value={value}
+        onChange={onChange}
+      />
+    </FieldFrame>
+  );
+}
+
+function LiftWarning({
+  unitId,
+  serviceTypeId,
+}: {
+  unitId: string;
+  serviceTypeId: string;
+}): ReactElement | null {
+  const { t } = useTranslation('staff');
+  return useIsLiftFree(unitId, serviceTypeId) === false ? (
+    <Banner tone="warning" message={t('counter.noLift')} />
+  ) : null;
+}
