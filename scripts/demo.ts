@@ -1,5 +1,7 @@
 import { readSettings } from '../apps/api/src/settings';
-import { DEMO_PASSWORD, DEMO_SIGN_INS, seedDemo } from './lib/demo-chain';
+import { TEST_PASSWORD } from '../apps/api/src/testing/fixtures';
+import { DEMO_SIGN_INS } from './lib/demo/cast';
+import { seedDemo } from './lib/demo/seed';
 import { launch } from './lib/launch';
 
 // Whatever this shell has set, sample data must reach no real database, mailbox or phone.
@@ -13,6 +15,6 @@ Object.assign(process.env, {
 });
 
 await seedDemo(readSettings(process.env));
-console.log(`Sign in with the password "${DEMO_PASSWORD}":`);
+console.log(`Sign in with the password "${TEST_PASSWORD}":`);
 for (const [role, email] of Object.entries(DEMO_SIGN_INS)) console.log(`  ${role}: ${email}`);
 await launch();

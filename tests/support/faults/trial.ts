@@ -2,7 +2,6 @@ import { expect } from 'vitest';
 import { createCaller } from '../../../apps/api/src/testing/caller';
 import { queryOnce } from '../../../apps/api/src/testing/cluster';
 import { listen } from '../../../apps/api/src/testing/event-stream';
-import { bodyOf } from '../../../apps/api/src/testing/fixtures';
 import { withDatabase } from '../databases';
 import { sendTo } from '../http';
 import { startDeployment } from './deployment';
@@ -43,7 +42,7 @@ async function expectLiveInstances({ instances, impatient }: Stage): Promise<voi
   );
   for (const caller of callers) {
     const streams = await Promise.all(callers.map((each) => listen(each)));
-    const booking = bodyOf(await caller.createBooking({ body: wishOf(impatient, 'afterwards') }));
+    const { body: booking } = await caller.createBooking({ body: wishOf(impatient, 'afterwards') });
     for (const { events } of streams) await until(() => events.length > 0);
     await caller.changeBookingStatus({ params: booking, body: { toStatus: 'cancelled' } });
     await Promise.all(streams.map((stream) => stream.close()));
