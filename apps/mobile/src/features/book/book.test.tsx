@@ -36,10 +36,7 @@ test('five steps lead to a protocol, and only then is permission to notify asked
   await press('button', 'Continue');
   await press('button', /Oil change/);
   await press('radio', /2:00/);
-  await userEvent.type(
-    await screen.findByLabelText('Describe the problem'),
-    'Squeak',
-  );
+  await userEvent.type(await screen.findByLabelText('Describe the problem'), 'Squeak');
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
   await press('button', 'Confirm');
 
