@@ -23,12 +23,16 @@ export async function startSmtpService(): Promise<SmtpService> {
       if (responseCode === 'hang') return;
       done(responseCode ? Object.assign(new Error(`Refused ${address}`), { responseCode }) : null);
     },
-    async onData(stream, { envelope }, done) {
+    onData(stream, { envelope }, done) {
       const recipients = envelope.rcptTo.map(({ address }) => address);
-      service.received.push({ ...(await simpleParser(stream)), recipients });
-      done();
+      simpleParser(stream).then((mail) => {
+        service.received.push({ ...mail, recipients });
+        done();
+      }, done);
     },
   });
+  // A client that is killed resets its connection, which must not end the test.
+  smtp.on('error', () => {});
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
 
   const service: SmtpService = {
