@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import type { ServiceRecord } from '@kickstand/contract';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../../db/database';
@@ -14,6 +15,8 @@ import { maskingFor } from './masking';
 import { ownMotorcycle } from './own-motorcycle';
 
 const TOKEN_BYTES = 18;
+/** Masking a full logbook of long texts takes seconds, which other requests must not wait for. */
+const ROWS_PER_TURN = 100;
 
 /** A local trial has no public address, and the app then uses the one that it reaches the API at. */
 function linkTo(token: string, { publicUrl }: Settings): Reply<'createRecordLink'> {
@@ -30,11 +33,13 @@ async function recordOf(db: Db, bike: MotorcycleRow): Promise<ServiceRecord> {
       .where(eq(users.id, found(bike.ownerId ?? undefined))),
   ]);
   const mask = maskingFor(found(owner).name);
-  const items = lines.map((line) => ({
-    ...line,
-    description: line.source === 'rider' ? mask.description(line.description) : line.description,
-    model: line.model && mask.model(line.model),
-  }));
+  const items: ServiceRecord['items'] = [];
+  for (const line of lines) {
+    const description =
+      line.source === 'rider' ? mask.description(line.description) : line.description;
+    items.push({ ...line, description, model: line.model && mask.model(line.model) });
+    if (items.length % ROWS_PER_TURN === 0) await setImmediate();
+  }
   return { motorcycle: { ...bike, model: mask.model(bike.model) }, items };
 }
 
