@@ -1,6 +1,7 @@
 import type { Motorcycle } from '@kickstand/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { joined } from '../i18n/joined';
 import { useFormat } from '../i18n/use-format';
 import { MotorcycleDrawing } from '../ui/MotorcycleDrawing';
 import { Plate } from '../ui/Plate';
@@ -31,7 +32,7 @@ export function MotorcyclePortrait({ bike, children }: PortraitProps): ReactElem
   const name = (
     <Stack gap="xs" style={styles.name}>
       <Text preset="display">{bike.model}</Text>
-      <Text ink="muted">{[bike.colour, bike.year].filter(Boolean).join(' · ')}</Text>
+      <Text ink="muted">{joined(bike.colour, bike.year?.toString())}</Text>
     </Stack>
   );
   const mileage = (

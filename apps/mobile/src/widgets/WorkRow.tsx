@@ -5,6 +5,7 @@ import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { joined } from '../i18n/joined';
 import { useFormat } from '../i18n/use-format';
 import { Badge } from '../ui/Badge';
 import { Inline } from '../ui/Stack';
@@ -47,7 +48,7 @@ export function WorkRow({
         ) : null}
       </Inline>
       <Text figures preset="label" weight="regular" ink="muted">
-        {[format.date(work.date), mileage].filter(Boolean).join(' · ')}
+        {joined(format.date(work.date), mileage)}
       </Text>
       {remark ? (
         <Text preset="label" weight="regular" numberOfLines={2}>

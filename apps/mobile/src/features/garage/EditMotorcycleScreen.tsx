@@ -7,9 +7,8 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/use-go';
 import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
-import { AwaitingData } from '../../ui/QueryState';
-import { Screen } from '../../ui/Screen';
-import { MotorcycleForm } from './MotorcycleForm';
+import { WithData } from '../../ui/WithData';
+import { fieldsOf, MotorcycleForm } from './MotorcycleForm';
 
 export default function EditMotorcycleScreen({
   params,
@@ -27,25 +26,21 @@ export default function EditMotorcycleScreen({
     };
     if (await confirm(question)) await remove.run();
   };
-  if (!query.data)
-    return (
-      <Screen query={query}>
-        <AwaitingData query={query} />
-      </Screen>
-    );
-  // The first copy may be old. A newer one starts the form again, and the draft keeps what was typed.
-  const { model, plate, colour, year, mileageKm, distanceUnit } = query.data;
-  const version = JSON.stringify([model, plate, colour, year, mileageKm, distanceUnit]);
   return (
-    <MotorcycleForm key={version} bike={query.data}>
-      <Button
-        variant="danger"
-        label={t('deleteMotorcycle')}
-        needsConnection
-        busy={remove.busy}
-        onPress={askToDelete}
-        disabledReason={query.data.activeBooking ? describe('motorcycle_in_use') : undefined}
-      />
-    </MotorcycleForm>
+    <WithData query={query}>
+      {(bike) => (
+        // The first copy may be old. A newer one starts the form again, and the draft keeps what was typed.
+        <MotorcycleForm key={JSON.stringify(fieldsOf(bike))} bike={bike}>
+          <Button
+            variant="danger"
+            label={t('deleteMotorcycle')}
+            needsConnection
+            busy={remove.busy}
+            onPress={askToDelete}
+            disabledReason={bike.activeBooking ? describe('motorcycle_in_use') : undefined}
+          />
+        </MotorcycleForm>
+      )}
+    </WithData>
   );
 }

@@ -8,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { ListScreen } from '../../ui/ListScreen';
+import { Stack } from '../../ui/Stack';
 import { MotorcycleCard } from './MotorcycleCard';
 import { PortraitSkeleton } from './PortraitSkeleton';
 
@@ -32,7 +33,10 @@ export default function GarageScreen(): ReactElement {
         skeleton={<PortraitSkeleton />}
         empty={
           <EmptyState title={t('emptyGarage')}>
-            <Button variant="filled" label={t('addFirst')} onPress={add} />
+            <Stack gap="sm">
+              <Button variant="filled" label={t('addFirst')} onPress={add} />
+              <Button variant="plain" label={t('claim.entry')} onPress={() => go.to('Claim')} />
+            </Stack>
           </EmptyState>
         }
       />

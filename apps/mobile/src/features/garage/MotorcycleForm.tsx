@@ -1,4 +1,4 @@
-import { type Motorcycle, newMotorcycleSchema } from '@kickstand/contract';
+import { type BodyOf, type Motorcycle, newMotorcycleSchema } from '@kickstand/contract';
 import {
   DISTANCE_UNITS,
   type DistanceUnit,
@@ -21,6 +21,17 @@ import { TextField } from '../../ui/fields/TextField';
 import { Screen } from '../../ui/Screen';
 import { useMileageCheck } from '../../widgets/use-mileage-check';
 
+export function fieldsOf(bike?: Motorcycle): Partial<BodyOf<'createMotorcycle'>> {
+  return {
+    model: bike?.model ?? '',
+    plate: bike?.plate ?? '',
+    colour: bike?.colour ?? '',
+    year: bike?.year ?? undefined,
+    mileageKm: bike?.mileageKm,
+    distanceUnit: bike?.distanceUnit ?? 'km',
+  };
+}
+
 export function MotorcycleForm({
   bike,
   children,
@@ -32,14 +43,7 @@ export function MotorcycleForm({
   const go = useGo();
   const form = useApiForm({
     schema: newMotorcycleSchema(useNow()),
-    defaults: {
-      model: bike?.model ?? '',
-      plate: bike?.plate ?? '',
-      colour: bike?.colour ?? '',
-      year: bike?.year ?? undefined,
-      mileageKm: bike?.mileageKm,
-      distanceUnit: bike?.distanceUnit ?? 'km',
-    },
+    defaults: fieldsOf(bike),
     draft: `motorcycle:${bike?.id ?? 'new'}`,
     confirm: useMileageCheck(bike),
     save: useSaveMotorcycle(bike),

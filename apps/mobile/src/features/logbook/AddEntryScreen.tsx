@@ -1,21 +1,15 @@
 import type { ReactElement } from 'react';
 import { useLogbookSummary } from '../../data/logbook';
 import type { ScreenProps } from '../../navigation/routes';
-import { AwaitingData } from '../../ui/QueryState';
-import { Screen } from '../../ui/Screen';
+import { WithData } from '../../ui/WithData';
 import { EntryForm } from './EntryForm';
 
 export default function AddEntryScreen({
   params: { motorcycleId, serviceTypeId },
 }: ScreenProps<'AddEntry'>): ReactElement {
-  const query = useLogbookSummary(motorcycleId);
-  if (query.data)
-    return (
-      <EntryForm motorcycleId={motorcycleId} serviceTypeId={serviceTypeId} summary={query.data} />
-    );
   return (
-    <Screen query={query}>
-      <AwaitingData query={query} />
-    </Screen>
+    <WithData query={useLogbookSummary(motorcycleId)}>
+      {(summary) => <EntryForm {...{ motorcycleId, serviceTypeId, summary }} />}
+    </WithData>
   );
 }

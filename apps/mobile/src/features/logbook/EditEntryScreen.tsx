@@ -7,8 +7,7 @@ import { useGo } from '../../navigation/use-go';
 import { toast } from '../../platform/toast';
 import { Button } from '../../ui/Button';
 import { confirm } from '../../ui/confirm';
-import { AwaitingData } from '../../ui/QueryState';
-import { Screen } from '../../ui/Screen';
+import { WithData } from '../../ui/WithData';
 import { EntryForm } from './EntryForm';
 
 function DeleteButton({ motorcycleId, entryId }: ScreenProps<'EditEntry'>['params']): ReactElement {
@@ -38,25 +37,19 @@ function DeleteButton({ motorcycleId, entryId }: ScreenProps<'EditEntry'>['param
 
 export default function EditEntryScreen({ params }: ScreenProps<'EditEntry'>): ReactElement {
   const { motorcycleId, entryId } = params;
-  const summary = useLogbookSummary(motorcycleId);
-  const entry = useEntry(motorcycleId, entryId);
-  if (!summary.data || !entry.data) {
-    const awaited = entry.data ? summary : entry;
-    return (
-      <Screen query={awaited}>
-        <AwaitingData query={awaited} />
-      </Screen>
-    );
-  }
-  // A newer copy starts the form again, and the draft keeps what was typed.
+  const summaryQuery = useLogbookSummary(motorcycleId);
   return (
-    <EntryForm
-      key={JSON.stringify(entry.data)}
-      motorcycleId={motorcycleId}
-      summary={summary.data}
-      entry={entry.data}
-    >
-      <DeleteButton motorcycleId={motorcycleId} entryId={entryId} />
-    </EntryForm>
+    <WithData query={useEntry(motorcycleId, entryId)}>
+      {(entry) => (
+        <WithData query={summaryQuery}>
+          {(summary) => (
+            // A newer copy starts the form again, and the draft keeps what was typed.
+            <EntryForm key={JSON.stringify(entry)} {...{ motorcycleId, summary, entry }}>
+              <DeleteButton motorcycleId={motorcycleId} entryId={entryId} />
+            </EntryForm>
+          )}
+        </WithData>
+      )}
+    </WithData>
   );
 }

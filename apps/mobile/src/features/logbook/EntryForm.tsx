@@ -40,6 +40,7 @@ export function EntryForm(props: EntryFormProps): ReactElement {
   const now = useNow();
   const today = deviceDate(now);
   const writes = useLogbookWrites(motorcycleId);
+  // A key that outlived this form could make the next entry replace one whose reply was lost.
   const [idempotencyKey] = useState(randomId);
   const check = useMileageCheck(bike);
   const preset = services.find((service) => service.serviceTypeId === serviceTypeId);

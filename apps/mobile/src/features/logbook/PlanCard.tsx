@@ -2,6 +2,7 @@ import type { Motorcycle, ServicePlan } from '@kickstand/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { joined } from '../../i18n/joined';
 import { useFormat } from '../../i18n/use-format';
 import { useGo } from '../../navigation/use-go';
 import { Button } from '../../ui/Button';
@@ -36,7 +37,7 @@ function usePlanFacts({ bike, plan }: PlanProps): Fact[] {
     {
       long: true,
       label: t('due.last'),
-      value: last && [format.date(last.date), distance(last.mileageKm)].filter(Boolean).join(' · '),
+      value: last && joined(format.date(last.date), distance(last.mileageKm)),
     },
     {
       long: true,

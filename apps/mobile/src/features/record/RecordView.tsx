@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { now } from '../../data/core/clock';
 import { useWrite } from '../../data/core/use-write';
 import { deviceDate } from '../../i18n/calendar';
+import { joined } from '../../i18n/joined';
 import { useFormat } from '../../i18n/use-format';
 import { print } from '../../platform/print';
 import { Button } from '../../ui/Button';
@@ -73,7 +74,7 @@ export function RecordView({
         <WorkRow
           work={work}
           unit={record?.motorcycle.distanceUnit}
-          remark={[work.unitName, work.model].filter(Boolean).join(' · ')}
+          remark={joined(work.unitName, work.model)}
         >
           <SourceBadge source={work.source} own={t('record.byOwner')} />
           {work.plate ? <Plate plate={work.plate} /> : null}

@@ -1,6 +1,7 @@
 import type { ServiceRecord } from '@kickstand/contract';
 import type { Format } from '../../i18n/format';
 import { i18n } from '../../i18n/i18n';
+import { joined } from '../../i18n/joined';
 import { type Html, html, type Printout } from '../../platform/html';
 
 export function recordPrintout(
@@ -18,7 +19,7 @@ export function recordPrintout(
     <td>${
       item.source === 'workshop'
         ? html`<b>${t('byWorkshop')}</b>
-          <div class="muted">${[item.unitName, item.model, item.plate].filter(Boolean).join(' · ')}</div>`
+          <div class="muted">${joined(item.unitName, item.model, item.plate)}</div>`
         : t('record.byOwner')
     }</td>
   </tr>`;
@@ -34,7 +35,7 @@ export function recordPrintout(
     body: html`<p class="muted">Kickstand · ${t('record.title')} · ${t('record.printed', { date: format.date(today) })}</p>
       <h1>${bike.model}</h1>
       <p><span class="plate">${bike.plate}</span>
-        ${[bike.colour, bike.year, distance(bike.mileageKm)].filter(Boolean).join(' · ')}</p>
+        ${joined(bike.colour, bike.year?.toString(), distance(bike.mileageKm))}</p>
       <table>
         <thead><tr>${headings.map((heading) => html`<th>${heading}</th>`)}</tr></thead>
         <tbody>${items.map(row)}</tbody>

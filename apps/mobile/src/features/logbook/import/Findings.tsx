@@ -4,6 +4,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLogbookSummary } from '../../../data/logbook';
+import { joined } from '../../../i18n/joined';
 import { describe } from '../../../i18n/problems';
 import { useFormat } from '../../../i18n/use-format';
 import { Badge } from '../../../ui/Badge';
@@ -47,13 +48,12 @@ export function Problems({ report }: FindingsProps): ReactElement {
     <FindingList report={report} kind="problems" hint={t('import.problemsHint')}>
       {report.problems.map((problem) => {
         const { line, field, code, value } = problem;
-        const place = [t('import.line', { line }), field && t(`field.${field}`)];
         return (
           <Row
             key={`${line} ${field} ${code}`}
             icon={CircleAlert}
             ink="danger"
-            title={place.filter(Boolean).join(' · ')}
+            title={joined(t('import.line', { line }), field && t(`field.${field}`))}
             subtitle={describe(problem)}
           >
             {value ? (
