@@ -25,6 +25,8 @@ test('an administrator adds a unit and a service, which a rider can then book', 
   await page.getByRole('button', { name: /Add a service type/ }).click();
   await button(page, 'Add service type').click();
   await box(page, 'Name').fill('Tyres');
+  await box(page, 'By distance').fill('12,000');
+  await box(page, 'By time').fill('24');
   await expectAccessible(page, 'service-type');
   await button(page, 'Save').click();
   await expect(page.getByRole('button', { name: /Tyres/ })).toBeVisible();
@@ -33,6 +35,7 @@ test('an administrator adds a unit and a service, which a rider can then book', 
   const [unit] = (await rider.api.listUnits()).body.items;
   const [service] = (await rider.api.listServiceTypes()).body.items;
   expect(unit).toMatchObject({ currency: 'EUR', breaks: { fri: [['12:00', '13:00']] } });
+  expect(service).toMatchObject({ intervalKm: 12_000, intervalMonths: 24 });
   const startsAt = make.slot(unit, '17:00');
   const { booking } = await make.booking({ unit, service, staff: rider }, { rider, startsAt });
   expect(booking.serviceName).toBe('Tyres');
