@@ -39,7 +39,6 @@ export const statusEventSchema = v.object({
   byUserId: v.nullable(id),
   ...moment.entries,
 });
-export type StatusEvent = v.InferOutput<typeof statusEventSchema>;
 
 export const bookingUpdateSchema = v.object({
   id,
@@ -49,7 +48,6 @@ export const bookingUpdateSchema = v.object({
   announced: v.nullable(moment),
   ...moment.entries,
 });
-export type BookingUpdate = v.InferOutput<typeof bookingUpdateSchema>;
 
 export const extraWorkSchema = v.object({
   id,
@@ -77,7 +75,6 @@ export const ratingSchema = v.object({
   comment: v.nullable(v.string()),
   createdAt: instant,
 });
-export type Rating = v.InferOutput<typeof ratingSchema>;
 
 /** All that the rider may see of a booking. Internal notes have their own, staff-only route. */
 export const bookingDetailSchema = v.object({

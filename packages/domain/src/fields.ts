@@ -86,11 +86,6 @@ function isPhone(value: string): boolean {
   return /^[+\d ()./-]{6,30}$/.test(value) && digits >= 6 && digits <= 15;
 }
 
-export const phoneField: Field<string> = v.pipe(
-  line(30),
-  v.check(isPhone, invalid('phone_format')),
-);
-
 export const optionalPhoneField: Field<string | null> = v.pipe(
   optionalText(30),
   v.check((value) => value === null || isPhone(value), invalid('phone_format')),

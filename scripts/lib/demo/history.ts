@@ -43,6 +43,8 @@ export async function playHistory({ make, clock, now, workshops }: Stage): Promi
       const body = { stars: 5 - ((index + visit) % 3), comment: visit === 0 ? comment : null };
       await rider.api.createRating({ params: booking, body });
     }
+    const [newest] = (await rider.api.listNotices()).body.items;
+    if (newest) await rider.api.markNoticesRead({ body: { throughId: newest.id } });
     regulars.push(regular);
   }
   return regulars;

@@ -111,10 +111,7 @@ test('Race for a slot', async ({ make, openAs }) => {
   await expect(shown(loser, '8,500 km')).toBeVisible();
 });
 
-test('a confirm whose reply was lost books once, even after a restart', async ({
-  make,
-  openAs,
-}) => {
+async function confirmAndLoseTheReply(make, openAs) {
   await make.workshop();
   const { rider } = await riderWithBike(make);
   const page = await openAs(rider, '/', { serviceWorkers: 'block' });
@@ -125,6 +122,14 @@ test('a confirm whose reply was lost books once, even after a restart', async ({
   });
   await button(page, 'Confirm').click();
   await expect(button(page, 'Retry')).toBeVisible();
+  return { rider, page };
+}
+
+test('a confirm whose reply was lost books once, even after a restart', async ({
+  make,
+  openAs,
+}) => {
+  const { rider, page } = await confirmAndLoseTheReply(make, openAs);
 
   await page.reload();
   await button(page, 'Confirm').click();
@@ -136,16 +141,7 @@ test('a draft changed after a lost reply ends at the booking that was made', asy
   make,
   openAs,
 }) => {
-  await make.workshop();
-  const { rider } = await riderWithBike(make);
-  const page = await openAs(rider, '/', { serviceWorkers: 'block' });
-  await openTomorrow(page);
-  await timeOption(page, '10:00').click();
-  await page.route('**/api/v1/bookings', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
-  await button(page, 'Confirm').click();
-  await expect(button(page, 'Retry')).toBeVisible();
+  const { rider, page } = await confirmAndLoseTheReply(make, openAs);
 
   await page.getByRole('button', { name: /9 March/ }).click();
   await timeOption(page, '14:00').click();

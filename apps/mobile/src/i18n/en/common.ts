@@ -11,7 +11,6 @@ export default {
   tryAgain: 'Try again',
   loading: 'Loading',
   refreshing: 'Refreshing',
-  refresh: 'Refresh',
   showMore: 'Show more',
   notLoaded: 'This did not load',
   copied: 'Copied',

@@ -14,7 +14,6 @@ export default {
   tryAgain: 'Tentar de novo',
   loading: 'Carregando',
   refreshing: 'Atualizando',
-  refresh: 'Atualizar',
   showMore: 'Mostrar mais',
   notLoaded: 'Não foi possível carregar',
   copied: 'Copiado',

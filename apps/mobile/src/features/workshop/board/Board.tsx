@@ -8,6 +8,7 @@ import { useUser } from '../../../data/core/session';
 import { useUnit } from '../../../data/units';
 import { useAgenda } from '../../../data/workshop';
 import { useFormat } from '../../../i18n/use-format';
+import { Header } from '../../../navigation/Header';
 import type { BoardParams } from '../../../navigation/params/staff';
 import { useChosen } from '../../../navigation/use-chosen';
 import { useGo } from '../../../navigation/use-go';
@@ -73,10 +74,7 @@ export function Board({ unitId, params }: BoardProps): ReactElement {
     <Stack gap="sm">
       <Inline justify="space-between">
         <DayBar date={date} today={query.data?.today ?? unit?.today} />
-        <Inline>
-          {unit && query.data && <PrintDayButton unit={unit} agenda={query.data} />}
-          {hasColumns && newBooking}
-        </Inline>
+        {hasColumns && newBooking}
       </Inline>
       <StatusFilter value={status} onChange={setStatus} />
       {unit && <ZoneNote timezone={unit.timezone} />}
@@ -92,6 +90,9 @@ export function Board({ unitId, params }: BoardProps): ReactElement {
 
   return (
     <>
+      <Header title={isStaff ? undefined : unit?.name}>
+        {unit && query.data && <PrintDayButton unit={unit} agenda={query.data} />}
+      </Header>
       {hasColumns ? (
         <LaneColumns {...view} />
       ) : (

@@ -14,7 +14,7 @@ interface PrintDayButtonProps {
   agenda: ReplyOf<'getAgenda'>;
 }
 
-/** The day on paper, for the workbench: every job that is not called off, with room to write. */
+/** The day on paper, for the workbench: every job that was not cancelled. */
 export function PrintDayButton({
   unit,
   agenda: { date, items },
@@ -23,9 +23,9 @@ export function PrintDayButton({
   const format = useFormat();
 
   const row = (job: Job): Html => html`<tr>
-    <td class="mono">${job.localDate === date ? format.time(job.localTime) : format.dateTime(job)}</td>
+    <td><b>${format.time(job.localTime)}</b><br><span class="muted">${job.localDate !== date && format.date(job.localDate, 'short')}</span></td>
     <td><span class="plate">${job.plate}</span><br>${job.model}</td>
-    <td>${job.serviceName} (${format.duration(job.durationMinutes)})<br><span class="muted">${job.problem}</span></td>
+    <td>${job.serviceName}<br><span class="muted">${joined(format.duration(job.durationMinutes), job.problem)}</span></td>
     <td>${job.customerName}<br><span class="mono">${job.contactPhone}</span></td>
     <td>${joined(t(`common:status.${job.status}`), job.waitingForParts && t('rider:timeline.waiting'))}<br><span class="mono muted">${job.protocol}</span></td>
   </tr>`;

@@ -67,6 +67,26 @@ function NewBookingForm({ unit }: { unit: Unit }): ReactElement {
     label: t(`source.${value}`),
   }));
 
+  const optionalFields = (
+    <>
+      <MileageField
+        optional
+        form={form}
+        name="mileageKm"
+        label={t('rider:mileage')}
+        unit={bike?.distanceUnit}
+        recordedKm={bike?.mileageKm}
+      />
+      <TextArea
+        optional
+        form={form}
+        name="problem"
+        label={t('rider:problem')}
+        max={MAX_PROBLEM_LENGTH}
+      />
+    </>
+  );
+
   return (
     <Screen
       width="wide"
@@ -88,24 +108,11 @@ function NewBookingForm({ unit }: { unit: Unit }): ReactElement {
               onChange={(value) => form.setValue('source', value)}
             />
             <CustomerFields form={form} unitId={unit.id} />
-            <MileageField
-              optional
-              form={form}
-              name="mileageKm"
-              label={t('rider:mileage')}
-              unit={bike?.distanceUnit}
-              recordedKm={bike?.mileageKm}
-            />
-            <TextArea
-              optional
-              form={form}
-              name="problem"
-              label={t('rider:problem')}
-              max={MAX_PROBLEM_LENGTH}
-            />
+            {wide && optionalFields}
           </Stack>
           <Stack gap="lg" grow={wide}>
             <WorkFields form={form} unit={unit} />
+            {!wide && optionalFields}
           </Stack>
         </Stack>
       </Form>
