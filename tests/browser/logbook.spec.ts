@@ -209,12 +209,11 @@ test('the logbook speaks Portuguese, with its dates and numbers', async ({ make,
   const page = await openAs(rider, '/', { locale: 'pt-BR', viewport: { width: 320, height: 640 } });
   await button(page, 'Diário').click();
   await button(page, 'Importar CSV').click();
-  await chooseFile(
-    page,
-    'Escolher arquivo',
-    'Date;Description;Cost;Odometer\n23.09.2021;Troca de óleo;139,25;9.135',
-  );
+  const text = 'Data;Descrição;Custo;Km\n23.09.2021;Troca de óleo;139,25;9.135';
+  await chooseFile(page, 'Escolher arquivo', Buffer.from(text, 'latin1'));
+  await radio(page, 'Windows').click();
   await expect(shown(page, 'A quilometragem da moto sobe para 9.135 km.')).toBeVisible();
+  await expect(page.getByText('Escolha as colunas')).toHaveCount(0);
   await expectAccessible(page, 'import-preview-pt');
   await button(page, 'Importar').click();
   await expect(row(page, /Registro seu/)).toContainText(

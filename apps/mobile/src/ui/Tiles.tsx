@@ -3,7 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { makeStyles, radius, space, useColours } from './theme';
+import { makeStyles, radius, space, useColours, useTextWidth } from './theme';
 
 interface Tile {
   label: string;
@@ -17,6 +17,7 @@ interface Tile {
 export function Tiles({ tiles }: { tiles: readonly Tile[] }): ReactElement {
   const styles = useStyles();
   const { accent } = useColours();
+  const flexBasis = useTextWidth(84);
   return (
     <View style={styles.row}>
       {tiles.map(({ label, icon, onPress, busy, disabled }) => (
@@ -25,7 +26,7 @@ export function Tiles({ tiles }: { tiles: readonly Tile[] }): ReactElement {
           aria-busy={busy}
           disabled={disabled || busy}
           onPress={onPress}
-          style={[styles.tile, disabled && styles.disabled]}
+          style={[styles.tile, { flexBasis }, disabled && styles.disabled]}
         >
           {busy ? (
             <ActivityIndicator aria-hidden size={22} color={accent} />
@@ -45,7 +46,6 @@ const useStyles = makeStyles((colours) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
     flexGrow: 1,
-    flexBasis: 88,
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: space.xs,

@@ -45,7 +45,7 @@ export function MotorcycleCard({ bike, leads }: MotorcycleCardProps): ReactEleme
             <Text preset="label">{`${booking.serviceName} · ${format.dateTime(booking)}`}</Text>
           )}
           <BookButton bike={bike} variant={leads ? 'filled' : undefined} />
-          <Inline justify="space-between">
+          <Inline justify="space-between" style={styles.links}>
             <Button
               needsConnection
               variant="plain"
@@ -69,5 +69,6 @@ export function MotorcycleCard({ bike, leads }: MotorcycleCardProps): ReactEleme
 
 const styles = StyleSheet.create({
   portrait: { outlineOffset: -2 },
+  links: { rowGap: 0 },
   actions: { padding: space.lg, paddingBottom: space.sm },
 });

@@ -19,6 +19,7 @@ import { SelectField } from '../../ui/fields/SelectField';
 import { TextArea, TextField } from '../../ui/fields/TextField';
 import { Screen } from '../../ui/Screen';
 import { Inline, Stack } from '../../ui/Stack';
+import { useTextWidth } from '../../ui/theme';
 import { useMileageCheck } from '../../widgets/use-mileage-check';
 import { currencyAsTyped, entryFormSchema, valuesOf } from './entry-values';
 
@@ -61,6 +62,7 @@ export function EntryForm(props: EntryFormProps): ReactElement {
       go.back();
     },
   });
+  const flexBasis = useTextWidth(88);
   const serviceOptions = [
     { value: null, label: t('entry.noService') },
     ...services.map((service) => ({ value: service.serviceTypeId, label: service.serviceName })),
@@ -97,8 +99,8 @@ export function EntryForm(props: EntryFormProps): ReactElement {
           hint={t('entry.serviceHint')}
           options={serviceOptions}
         />
-        <Inline gap="md" align="flex-start">
-          <Stack style={{ flex: 2 }}>
+        <Inline wrap gap="md" align="flex-start">
+          <Stack style={{ flexGrow: 2, flexBasis }}>
             <TextField
               optional
               form={form}
@@ -107,7 +109,7 @@ export function EntryForm(props: EntryFormProps): ReactElement {
               inputMode="decimal"
             />
           </Stack>
-          <Stack grow>
+          <Stack style={{ flexGrow: 1, flexBasis }}>
             <TextField
               mono
               form={form}

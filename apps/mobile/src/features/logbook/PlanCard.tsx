@@ -87,5 +87,5 @@ export function PlanCard({ bike, plan }: PlanProps): ReactElement {
 
 const styles = StyleSheet.create({
   facts: { padding: space.lg, paddingBottom: space.xs },
-  actions: { marginLeft: -space.sm, marginTop: -space.sm },
+  actions: { rowGap: 0, marginLeft: -space.sm, marginTop: -space.sm },
 });

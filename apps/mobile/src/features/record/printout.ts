@@ -15,7 +15,7 @@ export function recordPrintout(
   const row = (item: ServiceRecord['items'][number]): Html => html`<tr>
     <td>${format.date(item.date).replaceAll(' ', '\u00a0')}</td>
     <td class="mono">${distance(item.mileageKm)}</td>
-    <td>${item.description}</td>
+    <td style="overflow-wrap: anywhere">${item.description}</td>
     <td>${
       item.source === 'workshop'
         ? html`<b>${t('byWorkshop')}</b>

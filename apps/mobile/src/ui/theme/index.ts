@@ -2,7 +2,7 @@ import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { type Colours, dark, light } from './colours';
 
 export type { Colours, Tone } from './colours';
-export { monospace, type, weights } from './type';
+export { monospace, type, useTextWidth, weights } from './type';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { control: 6, card: 10 } as const;

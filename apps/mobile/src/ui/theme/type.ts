@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from 'react-native';
+import { Platform, type TextStyle, useWindowDimensions } from 'react-native';
 
 export const weights = { regular: '400', medium: '600', bold: '700' } as const;
 
@@ -13,6 +13,11 @@ export const monospace = Platform.select({
 /** Phones scale points by the text-size setting; a browser only scales rem. */
 function scalable(points: number): number {
   return Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
+}
+
+/** A width that grows with the text-size setting, for a box that must hold a word. */
+export function useTextWidth(points: number): number {
+  return scalable(points * useWindowDimensions().fontScale);
 }
 
 function style(size: number, line: number, weight: keyof typeof weights, tracking = 0): TextStyle {
