@@ -1,6 +1,6 @@
 import { MINUTE } from '../time';
 import type { DayPlan } from './day-plan';
-import { peakOverlap, type Span } from './spans';
+import { overlaps, peakOverlap, type Span } from './spans';
 
 export interface Work {
   /** Epoch milliseconds. */
@@ -32,5 +32,7 @@ export function fitsTheDay(plan: DayPlan, work: Work): boolean {
 }
 
 export function isLiftFree(lifts: number, inUse: readonly Span[], wanted: Span): boolean {
-  return peakOverlap(inUse, wanted) < lifts;
+  // Counting is much quicker than finding the peak, and is nearly always enough.
+  const near = inUse.length < lifts ? inUse : inUse.filter((span) => overlaps(span, wanted));
+  return near.length < lifts || peakOverlap(near, wanted) < lifts;
 }

@@ -17,13 +17,34 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
-function offsetAt(instant: number, timezone: string): number {
+function askOffset(instant: number, timezone: string): number {
   const zoned = Temporal.Instant.fromEpochMilliseconds(instant).toZonedDateTimeISO(timezone);
   return zoned.offsetNanoseconds / 1e6;
 }
 
+const MOST_REMEMBERED = 50_000;
+const steadyOffsets = new Map<string, number | null>();
+
+/**
+ * The zone's offset if no clock changes within a day of the instant, and otherwise null. That is
+ * nearly always, and plain addition is many times quicker than asking the zone.
+ */
+function steadyOffset(instant: number, timezone: string): number | null {
+  const day = Math.floor(instant / DAY);
+  const key = `${timezone} ${day}`;
+  const known = steadyOffsets.get(key);
+  if (known !== undefined) return known;
+  const before = askOffset((day - 1) * DAY, timezone);
+  const steady = before === askOffset((day + 2) * DAY, timezone) ? before : null;
+  if (steadyOffsets.size >= MOST_REMEMBERED) steadyOffsets.clear();
+  steadyOffsets.set(key, steady);
+  return steady;
+}
+
 export function wallClock(instant: Date, timezone: string): WallClock {
-  const local = new Date(instant.getTime() + offsetAt(instant.getTime(), timezone)).toISOString();
+  const time = instant.getTime();
+  const offset = steadyOffset(time, timezone) ?? askOffset(time, timezone);
+  const local = new Date(time + offset).toISOString();
   return { localDate: local.slice(0, 10), localTime: local.slice(11, 16) };
 }
 
@@ -33,6 +54,9 @@ export function wallClock(instant: Date, timezone: string): WallClock {
  */
 export function instantAt(date: string, time: string, timezone: string): Date {
   const local = time === '24:00' ? `${addDays(date, 1)}T00:00` : `${date}T${time}`;
+  const inUtc = Date.parse(`${local}Z`);
+  const offset = steadyOffset(inUtc, timezone);
+  if (offset !== null) return new Date(inUtc - offset);
   return new Date(Temporal.PlainDateTime.from(local).toZonedDateTime(timezone).epochMilliseconds);
 }
 
@@ -44,8 +68,7 @@ export interface DayClock {
 
 export function dayClock(date: string, timezone: string): DayClock {
   const midnight = instantAt(date, '00:00', timezone).getTime();
-  // On most days no clock changes, and plain addition is many times quicker than asking the zone.
-  if (offsetAt(midnight - DAY, timezone) === offsetAt(midnight + DAY, timezone)) {
+  if (steadyOffset(midnight, timezone) !== null) {
     return { instantOf: (minute) => midnight + minute * MINUTE, isSkipped: () => false };
   }
   const ask = (minute: number): Date => instantAt(date, timeOfDay(minute), timezone);

@@ -1,5 +1,6 @@
 import { eq, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
+import { unplanned } from '../../db/prepared';
 import { bookings } from '../../db/schema/bookings';
 import { logbookEntries as entries } from '../../db/schema/logbook';
 
@@ -64,5 +65,5 @@ export const lines = ownEntries.unionAll(visits).as('lines');
 
 /** For a prepared query that takes `ids`. */
 export function anyOfIds(column: SQLWrapper): SQL {
-  return sql`${column} = any(${sql.placeholder('ids')}::uuid[])`;
+  return sql`${column} = any(${unplanned('ids', 'uuid[]')})`;
 }

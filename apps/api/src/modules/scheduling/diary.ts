@@ -1,14 +1,14 @@
-import type { Job, WorkshopDay } from '@kickstand/domain/scheduling/slots';
+import type { WorkshopDay } from '@kickstand/domain/scheduling/slots';
 import { eq, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { jsonRows } from '../../db/json-rows';
-import { prepared } from '../../db/prepared';
+import { prepared, unplanned } from '../../db/prepared';
 import { bookings, isActiveStatus } from '../../db/schema/bookings';
 import { closures, serviceTypes, type UnitRow, units } from '../../db/schema/units';
 import { found } from '../../http/problem';
 import { dayPlanOf } from './day-plans';
 
-type JobTuple = [date: string, start: number, durationMinutes: number, takesSlot: boolean];
+type JobTuple = [start: number, durationMinutes: number, takesSlot: 0 | 1];
 
 export interface DiaryQuery {
   readonly unitId: string;
@@ -27,17 +27,24 @@ export interface Diary {
   day(date: string): WorkshopDay;
 }
 
-const first = sql.placeholder('first');
-const last = sql.placeholder('last');
+const first = unplanned('first', 'text');
+const last = unplanned('last', 'text');
 
-// A finished job has given its slot and its lift back, so only active ones are read.
-const activeJobs: SQL<JobTuple[]> = sql`to_json(array(${sql`
-  select json_build_array(${bookings.localDate}, date_part('epoch', ${bookings.startsAt}) * 1000,
-    ${bookings.durationMinutes}, ${bookings.source} <> 'walk_in')
-  from ${bookings}
-  where ${bookings.unitId} = ${units.id} and ${isActiveStatus(bookings.status)}
-    and ${bookings.localDate} between ${first} and ${last}
-    and ${bookings.id} is distinct from ${sql.placeholder('withoutBookingId')}`}))`;
+/** For a prepared query that takes the local dates `first` and `last`. */
+export const closureTouchesDates = sql`${closures.to} > ${first} and ${closures.from} <= ${last} || 'T24:00'`;
+
+// A finished job has given its slot and its lift back, so only active ones are read. They travel
+// as whole numbers, since writing them out is most of what this query costs.
+const activeJobs: SQL<Record<string, JobTuple[]> | null> = sql`(${sql`
+  select json_object_agg(date, jobs) from (
+    select ${bookings.localDate} as date, array_agg(array[
+      (date_part('epoch', ${bookings.startsAt}) * 1000)::bigint,
+      ${bookings.durationMinutes}, (${bookings.source} <> 'walk_in')::int]) as jobs
+    from ${bookings}
+    where ${bookings.unitId} = ${units.id} and ${isActiveStatus(bookings.status)}
+      and ${bookings.localDate} between (select ${first}::date) and (select ${last}::date)
+      and ${bookings.id} is distinct from ${sql.placeholder('withoutBookingId')}
+    group by ${bookings.localDate}) as days`})`;
 
 const diaryOfUnit = prepared((db) =>
   db
@@ -55,8 +62,7 @@ const diaryOfUnit = prepared((db) =>
       service: { durationMinutes: serviceTypes.durationMinutes, active: serviceTypes.active },
       closures: jsonRows(
         { from: closures.from, to: closures.to },
-        sql`${closures} where ${closures.unitId} = ${units.id}
-          and ${closures.to} > ${first} and ${closures.from} <= ${last} || 'T24:00'`,
+        sql`${closures} where ${closures.unitId} = ${units.id} and ${closureTouchesDates}`,
       ),
       jobs: activeJobs,
     })
@@ -66,16 +72,6 @@ const diaryOfUnit = prepared((db) =>
     .prepare('diary_of_unit'),
 );
 
-function jobsByDate(tuples: readonly JobTuple[]): Map<string, Job[]> {
-  const byDate = new Map<string, Job[]>();
-  for (const [date, start, durationMinutes, takesSlot] of tuples) {
-    const jobs = byDate.get(date) ?? [];
-    jobs.push({ start, durationMinutes, takesSlot });
-    byDate.set(date, jobs);
-  }
-  return byDate;
-}
-
 export async function readDiary(db: Db, query: DiaryQuery): Promise<Diary> {
   const [row] = await diaryOfUnit(db).execute({
     ...query,
@@ -83,7 +79,6 @@ export async function readDiary(db: Db, query: DiaryQuery): Promise<Diary> {
     withoutBookingId: query.withoutBookingId ?? null,
   });
   const { unit, service, closures, jobs } = found(row);
-  const booked = jobsByDate(jobs);
   return {
     unit,
     service: service ?? undefined,
@@ -91,7 +86,11 @@ export async function readDiary(db: Db, query: DiaryQuery): Promise<Diary> {
       plan: dayPlanOf(unit, date, closures),
       capacityPerSlot: unit.capacityPerSlot,
       lifts: unit.lifts,
-      jobs: booked.get(date) ?? [],
+      jobs: (jobs?.[date] ?? []).map(([start, durationMinutes, takesSlot]) => ({
+        start,
+        durationMinutes,
+        takesSlot: takesSlot === 1,
+      })),
     }),
   };
 }

@@ -1,7 +1,12 @@
 import { addDays, datesBetween } from '@kickstand/domain';
 import type { Slot } from '@kickstand/domain/scheduling/day-plan';
 import { offersService } from '@kickstand/domain/scheduling/offer';
-import { bookableDates, freeSlots, isTakingBookings } from '@kickstand/domain/scheduling/slots';
+import {
+  bookableDates,
+  freeSlots,
+  isTakingBookings,
+  type WorkshopDay,
+} from '@kickstand/domain/scheduling/slots';
 import type { Context, Handler, Input } from '../../http/context';
 import { found } from '../../http/problem';
 import { readVisibleBooking } from '../bookings/access';
@@ -11,7 +16,7 @@ type WantedWork = Input<'getAvailability'>['query'];
 
 interface Offer {
   readonly diary: Diary;
-  freeOn(date: string): Slot[];
+  freeOn(day: WorkshopDay): Slot[];
 }
 
 async function readOffer(ctx: Context, range: DiaryQuery, wanted: WantedWork): Promise<Offer> {
@@ -22,14 +27,21 @@ async function readOffer(ctx: Context, range: DiaryQuery, wanted: WantedWork): P
   const service = serviceTypeId ? { id: serviceTypeId, ...found(diary.service) } : undefined;
   const isOpen = unit.active && (!service || offersService(unit, service));
   const duration = (moving ?? service)?.durationMinutes ?? unit.slotMinutes;
-  return { diary, freeOn: (date) => (isOpen ? freeSlots(diary.day(date), duration, ctx.now) : []) };
+  return { diary, freeOn: (day) => (isOpen ? freeSlots(day, duration, ctx.now) : []) };
 }
 
 export const listSlots: Handler<'listSlots'> = async (ctx, { params, query }) => {
   const { date } = query;
-  const { freeOn } = await readOffer(ctx, { unitId: params.id, first: date, last: date }, query);
+  const { diary, freeOn } = await readOffer(
+    ctx,
+    { unitId: params.id, first: date, last: date },
+    query,
+  );
   return {
-    items: freeOn(date).map(({ start, localTime }) => ({ startsAt: new Date(start), localTime })),
+    items: freeOn(diary.day(date)).map(({ start, localTime }) => ({
+      startsAt: new Date(start),
+      localTime,
+    })),
   };
 };
 
@@ -40,10 +52,9 @@ export const getAvailability: Handler<'getAvailability'> = async (ctx, { params,
   const { diary, freeOn } = await readOffer(ctx, { unitId: params.id, ...range }, query);
   const { first, last } = bookableDates(diary.unit.timezone, ctx.now);
   return {
-    items: datesBetween(first, last).map((date) => ({
-      date,
-      freeSlots: freeOn(date).length,
-      closed: !isTakingBookings(diary.day(date).plan, ctx.now),
-    })),
+    items: datesBetween(first, last).map((date) => {
+      const day = diary.day(date);
+      return { date, freeSlots: freeOn(day).length, closed: !isTakingBookings(day.plan, ctx.now) };
+    }),
   };
 };

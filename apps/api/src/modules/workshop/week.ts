@@ -8,6 +8,7 @@ import { bookings } from '../../db/schema/bookings';
 import { closures } from '../../db/schema/units';
 import type { Handler } from '../../http/context';
 import { dayPlanOf } from '../scheduling/day-plans';
+import { closureTouchesDates } from '../scheduling/diary';
 import { ownUnitId, readUnit } from '../units/read';
 
 const [unitId, first, last] = ['unitId', 'first', 'last'].map((name) => sql.placeholder(name));
@@ -33,9 +34,7 @@ const closuresOfWeek = prepared((db) =>
   db
     .select()
     .from(closures)
-    .where(
-      sql`${closures.unitId} = ${unitId} and ${closures.to} > ${first} and ${closures.from} <= ${last} || 'T24:00'`,
-    )
+    .where(sql`${closures.unitId} = ${unitId} and ${closureTouchesDates}`)
     .orderBy(closures.from)
     .prepare('closures_of_week'),
 );
