@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type { Pool, PoolClient, QueryConfig, QueryResult } from 'pg';
 import type { Db, Queryable, Tx } from './database';
@@ -30,6 +31,7 @@ export class Connection {
     drizzleOver({
       query: async (config, values) => {
         this.#current().signal?.throwIfAborted();
+        this.#gatherWrites();
         return this.#send(config, values);
       },
     }),
@@ -96,6 +98,15 @@ export class Connection {
   #current(): OpenTransaction {
     if (!this.#open) throw new Error('The transaction has already ended');
     return this.#open;
+  }
+
+  /** Statements that are sent together leave in one write, which costs as much as one of them. */
+  #gatherWrites(): void {
+    const { stream } = this.client.connection;
+    // The embedded database has no socket.
+    if (!(stream instanceof Socket)) return;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
   }
 
   async #send(config: QueryConfig, values?: unknown[]): Promise<QueryResult> {

@@ -1,7 +1,6 @@
 import type { BookingStatus } from '@kickstand/domain';
-import { sql } from 'drizzle-orm';
 import type { Tx } from '../../db/database';
-import { prepared } from '../../db/prepared';
+import { placeholders, prepared } from '../../db/prepared';
 import type { BookingRow } from '../../db/schema/bookings';
 import { statusEvents } from '../../db/schema/timeline';
 import type { Context } from '../../http/context';
@@ -9,13 +8,7 @@ import type { Context } from '../../http/context';
 const insertEvent = prepared((db) =>
   db
     .insert(statusEvents)
-    .values({
-      bookingId: sql.placeholder('bookingId'),
-      fromStatus: sql.placeholder('fromStatus'),
-      toStatus: sql.placeholder('toStatus'),
-      byUserId: sql.placeholder('byUserId'),
-      at: sql.placeholder('at'),
-    })
+    .values(placeholders(['bookingId', 'fromStatus', 'toStatus', 'byUserId', 'at']))
     .prepare('insert_status_event'),
 );
 

@@ -46,8 +46,11 @@ export async function earlierBooking(
   attempt: Attempt | undefined,
 ): Promise<BookingRow | undefined> {
   if (!attempt) return undefined;
-  await waitForSameKey(tx).execute({ key: attempt.idempotencyKey });
-  const [booking] = await bookingByKey(tx).execute({ key: attempt.idempotencyKey });
+  const values = { key: attempt.idempotencyKey };
+  const [, [booking]] = await Promise.all([
+    waitForSameKey(tx).execute(values),
+    bookingByKey(tx).execute(values),
+  ]);
   if (booking && booking.requestDigest !== attempt.requestDigest) {
     throw new Problem(422, 'idempotency_key_reused');
   }

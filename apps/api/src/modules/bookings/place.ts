@@ -4,7 +4,7 @@ import { offersService } from '@kickstand/domain/scheduling/offer';
 import { wallClock } from '@kickstand/domain/scheduling/zone';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Tx } from '../../db/database';
-import { prepared } from '../../db/prepared';
+import { placeholders, prepared } from '../../db/prepared';
 import { only } from '../../db/rows';
 import { type BookingRow, bookings, isActiveStatus } from '../../db/schema/bookings';
 import type { MotorcycleRow } from '../../db/schema/motorcycles';
@@ -47,6 +47,36 @@ const activeBookingOfMotorcycle = prepared((db) =>
     .prepare('active_booking_of_motorcycle'),
 );
 
+const NEW_BOOKING = [
+  'id',
+  'protocol',
+  'ownerId',
+  'guestId',
+  'motorcycleId',
+  'unitId',
+  'serviceTypeId',
+  'source',
+  'plate',
+  'model',
+  'serviceName',
+  'durationMinutes',
+  'timezone',
+  'mileageKm',
+  'startsAt',
+  'localDate',
+  'localTime',
+  'problem',
+  'contactPhone',
+  'idempotencyKey',
+  'requestDigest',
+  'createdAt',
+  'scheduledAt',
+] as const;
+
+const insertBooking = prepared((db) =>
+  db.insert(bookings).values(placeholders(NEW_BOOKING)).returning().prepare('insert_booking'),
+);
+
 /** Everything but the slot. An active booking is named first: its slot may be the one asked for. */
 async function checkRequest(
   tx: Tx,
@@ -81,12 +111,14 @@ export async function placeBooking(
   else await reserveSlot(tx, unit, { start: startsAt.getTime(), durationMinutes }, ctx.now);
 
   const bookingId = randomUUID();
-  if (mileageKm != null) {
-    await recordReading(tx, { motorcycleId: motorcycle.id, bookingId, mileageKm }, ctx.now);
-  }
+  const [, protocol] = await Promise.all([
+    mileageKm != null &&
+      recordReading(tx, { motorcycleId: motorcycle.id, bookingId, mileageKm }, ctx.now),
+    nextProtocol(tx, wallClock(ctx.now, unit.timezone).localDate),
+  ]);
   const values = {
     id: bookingId,
-    protocol: await nextProtocol(tx, wallClock(ctx.now, unit.timezone).localDate),
+    protocol,
     ownerId: motorcycle.ownerId,
     guestId: motorcycle.guestId,
     motorcycleId: motorcycle.id,
@@ -103,16 +135,20 @@ export async function placeBooking(
     ...local,
     problem: request.problem,
     contactPhone: request.contactPhone,
-    ...request.attempt,
+    idempotencyKey: request.attempt?.idempotencyKey,
+    requestDigest: request.attempt?.requestDigest,
+    status: 'scheduled' as const,
+    cancelReason: null,
     createdAt: ctx.now,
     scheduledAt: ctx.now,
   };
-  const booking = only(await tx.insert(bookings).values(values).returning());
-  await Promise.all([
-    recordStatusEvent(ctx, tx, null, booking),
-    announceBooking(ctx, tx, booking, 'booked'),
+  // The whole chain now waits for the protocol counter, so the rest takes one round trip.
+  const [inserted] = await Promise.all([
+    insertBooking(tx).execute(values),
+    recordStatusEvent(ctx, tx, null, values),
+    announceBooking(ctx, tx, values, 'booked'),
   ]);
-  return booking;
+  return only(inserted);
 }
 
 export const createBooking: Handler<'createBooking'> = (ctx, input) =>

@@ -15,6 +15,21 @@ type NewNotice = Omit<typeof notices.$inferInsert, 'id' | 'createdAt'>;
 /** What a notice says beyond the booking itself. */
 type News = Pick<NoticeFacts, 'detail' | 'waitingForParts' | 'expectedReady' | 'price'>;
 
+type AnnouncedBooking = Pick<
+  BookingRow,
+  | 'id'
+  | 'ownerId'
+  | 'unitId'
+  | 'protocol'
+  | 'status'
+  | 'model'
+  | 'plate'
+  | 'serviceName'
+  | 'localDate'
+  | 'localTime'
+  | 'cancelReason'
+>;
+
 export interface DueService {
   userId: string;
   motorcycleId: string;
@@ -31,7 +46,7 @@ export interface DueService {
 export async function announceBooking(
   services: Services,
   tx: Tx,
-  booking: BookingRow,
+  booking: AnnouncedBooking,
   kind?: BookingNoticeKind,
   news?: News,
 ): Promise<void> {
@@ -55,7 +70,7 @@ export function notifyDue(services: Services, tx: Tx, list: DueService[]): Promi
   return notify(services, tx, drafts);
 }
 
-function noticesAbout(list: BookingRow[], kind: NoticeKind, news?: News): NewNotice[] {
+function noticesAbout(list: AnnouncedBooking[], kind: NoticeKind, news?: News): NewNotice[] {
   return list.flatMap(({ id, ownerId, model, plate, serviceName, cancelReason, ...rest }) => {
     if (!ownerId) return [];
     const { protocol, status, localDate, localTime } = rest;

@@ -18,13 +18,8 @@ export async function reserveSlot(
   now: Date,
 ): Promise<void> {
   const date = wallClock(new Date(work.start), unit.timezone).localDate;
-  await lockUnitDay(tx, unit.id, date);
-  // A statement of its own: only one that starts after the lock sees what its last holder wrote.
-  const diary = await readDiary(tx, {
-    unitId: unit.id,
-    first: date,
-    last: date,
-    withoutBookingId: work.movingBookingId,
-  });
+  const day = { unitId: unit.id, first: date, last: date, withoutBookingId: work.movingBookingId };
+  // Two statements: only one that starts after the lock sees what its last holder wrote.
+  const [, diary] = await Promise.all([lockUnitDay(tx, unit.id, date), readDiary(tx, day)]);
   refuseIf(slotRefusal(diary.day(date), work, now));
 }
