@@ -106,10 +106,20 @@ export const bookings = pgTable(
     index('bookings_active_by_day')
       .on(booking.unitId, booking.localDate)
       .where(isActiveStatus(booking.status)),
-    index('bookings_by_day').on(booking.unitId, booking.localDate),
-    index('bookings_by_owner').on(booking.ownerId, booking.startsAt, booking.id),
+    // The later columns of these three let reports and searches answer without reading the table.
+    index('bookings_by_day').on(
+      booking.unitId,
+      booking.localDate,
+      booking.status,
+      booking.source,
+      booking.startedAt,
+      booking.completedAt,
+    ),
+    index('bookings_by_owner').on(booking.ownerId, booking.startsAt, booking.id, booking.unitId),
     index('bookings_by_motorcycle').on(booking.motorcycleId, booking.startsAt, booking.id),
-    index('bookings_by_guest').on(booking.guestId).where(sql`${booking.guestId} is not null`),
+    index('bookings_by_guest')
+      .on(booking.guestId, booking.startsAt, booking.id, booking.unitId)
+      .where(sql`${booking.guestId} is not null`),
     index('bookings_by_completion')
       .on(booking.unitId, booking.completedAt)
       .where(sql`${booking.completedAt} is not null`),

@@ -7,7 +7,7 @@ import { guests } from '../../db/schema/guests';
 import { motorcycles } from '../../db/schema/motorcycles';
 import type { Handler } from '../../http/context';
 import { ownUnitId } from '../units/read';
-import { matchingBookings } from '../workshop/search';
+import { matchingBookings } from '../workshop/matching';
 
 const MAX_CUSTOMERS = 8;
 /** A regular has many bookings, so more of those are read than customers are shown. */
@@ -50,7 +50,7 @@ async function pastCustomers(db: Db, unitId: string, typed: string): Promise<Fou
     .from(bookings)
     .leftJoin(users, and(eq(users.id, bookings.ownerId), eq(users.role, 'owner')))
     .leftJoin(guests, eq(guests.id, bookings.guestId))
-    .where(matchingBookings(unitId, typed, BOOKINGS_TO_READ))
+    .where(await matchingBookings(db, { unitId, typed, limit: BOOKINGS_TO_READ }))
     .orderBy(desc(bookings.startsAt));
   const customers = new Map<string, Found>();
   for (const { rider, guest, phone } of rows) {

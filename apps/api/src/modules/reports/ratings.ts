@@ -96,17 +96,7 @@ export async function readRatings(
     .innerJoin(bookings, eq(bookings.id, ratings.bookingId))
     .where(inArray(ratings.id, latest))
     .orderBy(desc(ratings.createdAt), desc(ratings.id));
-  // Asking the zone is slow, so it is asked again only when the list passes that zone's midnight.
-  const dayIn: Record<string, { localDate: string; start: Date }> = {};
-  return rows.map(({ timezone, ...row }) => {
-    let day = dayIn[timezone];
-    if (!day || row.createdAt < day.start) {
-      const { localDate } = wallClock(row.createdAt, timezone);
-      day = { localDate, start: midnight(localDate, timezone) };
-      dayIn[timezone] = day;
-    }
-    return { ...row, localDate: day.localDate };
-  });
+  return rows.map((row) => Object.assign(row, wallClock(row.createdAt, row.timezone)));
 }
 
 export function readComments(db: Db, scope: Scope, limit: number): Promise<ReportedRating[]> {

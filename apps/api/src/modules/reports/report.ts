@@ -21,7 +21,7 @@ export async function readTables(db: Db, scope: Scope): Promise<Tables> {
   const units = new Map(scope.units.map(({ id, name }) => [id, { id, name, tally: emptyTally() }]));
   for (const cell of cells) {
     const [period, unit] = [periods[cell.period], units.get(cell.unitId)];
-    if (period && unit) for (const tally of [total, period.tally, unit.tally]) addTo(tally, cell);
+    if (period && unit) addTo([total, period.tally, unit.tally], cell);
   }
   return {
     total: figuresOf(total),

@@ -87,7 +87,10 @@ export async function countSlots(db: Db, scope: Scope): Promise<Cell[]> {
       .where(and(scope.covers(closures.unitId), isInPeriod))
       .then(groupByUnit),
   ]);
-  const periods = scope.periods.map(({ from, to }) => datesBetween(from, to).map(dayOf));
+  const periods = scope.periods.map(({ from, to }) => ({
+    days: datesBetween(from, to).map(dayOf),
+    span: { start: Date.parse(from), end: Date.parse(to) + DAY },
+  }));
   const skippedIn: Record<string, Span[]> = {};
 
   return scope.units.flatMap((unit) => {
@@ -97,12 +100,13 @@ export async function countSlots(db: Db, scope: Scope): Promise<Cell[]> {
       start: wallTime(from),
       end: wallTime(to),
     }));
-    return periods.map((days, period) => {
+    return periods.map(({ days, span }, period) => {
+      const closedThen = closed.filter((closure) => overlaps(closure, span));
       const slotsOffered = days.reduce((sum, day) => {
         const week = past.find(({ until }) => day.date < until)?.week ?? current;
         const zone = week.timezone;
         skippedIn[zone] ??= skippedTimes(zone, scope.from, scope.to);
-        return sum + placesOn(day, week, closed, skippedIn[zone]);
+        return sum + placesOn(day, week, closedThen, skippedIn[zone]);
       }, 0);
       return { unitId: unit.id, period, slotsOffered };
     });

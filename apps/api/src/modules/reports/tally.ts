@@ -36,8 +36,14 @@ export function emptyTally(): Tally {
   return Object.fromEntries(COUNTS.map((count) => [count, 0])) as Tally;
 }
 
-export function addTo(tally: Tally, part: Partial<Tally>): void {
-  for (const count of COUNTS) tally[count] += part[count] ?? 0;
+const isCount = (key: string): key is keyof Tally => key !== 'unitId' && key !== 'period';
+
+/** A cell holds only some of the counts, and three years of a chain have tens of thousands. */
+export function addTo(tallies: readonly Tally[], cell: Cell): void {
+  for (const count of Object.keys(cell).filter(isCount)) {
+    const amount = cell[count];
+    if (amount) for (const tally of tallies) tally[count] += amount;
+  }
 }
 
 function ratio(part: number, whole: number): number | null {

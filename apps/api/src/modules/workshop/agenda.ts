@@ -16,7 +16,8 @@ const leftUnfinished = and(
 );
 const startedEarly = and(isToday, eq(bookings.status, 'in_progress'));
 // Otherwise a job that was carried over would vanish from the board on being completed.
-const completedToday = sql`${isToday} and ${bookings.completedAt} >= ${sql.placeholder('dayStart')}`;
+const completedToday = sql`${isToday} and ${bookings.completedAt} >= ${sql.placeholder('dayStart')}
+  and ${bookings.completedAt} < ${sql.placeholder('dayEnd')}`;
 
 const agendaOfDay = prepared((db) =>
   selectJobs(db)
@@ -38,12 +39,12 @@ export const getAgenda: Handler<'getAgenda'> = async ({ db, actor, now }, { para
   const { id: unitId, timezone } = await readUnit(db, ownUnitId(actor, params.id));
   const today = wallClock(now, timezone).localDate;
   const { date = today, status } = query;
-  const dayStart = instantAt(today, '00:00', timezone);
   const rows = await agendaOfDay(db).execute({
     unitId,
     date,
     now,
-    dayStart,
+    dayStart: instantAt(today, '00:00', timezone),
+    dayEnd: instantAt(today, '24:00', timezone),
     isToday: date === today,
   });
   const wanted = status ? rows.filter((row) => row.status === status) : rows;

@@ -1,7 +1,7 @@
-import { isOverdue } from '@kickstand/domain';
+import { type DistanceUnit, isOverdue } from '@kickstand/domain';
 import { isLate } from '@kickstand/domain/board';
 import { wallClock } from '@kickstand/domain/scheduling/zone';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { users } from '../../db/schema/accounts';
 import { bookings, isActiveStatus } from '../../db/schema/bookings';
@@ -12,22 +12,22 @@ import type { Reply } from '../../http/context';
 
 type Job = Reply<'getAgenda'>['items'][number];
 
-const awaitingAnswer = sql<boolean>`${isActiveStatus(bookings.status)} and exists (
-  select from ${extraWork} where ${extraWork.bookingId} = ${bookings.id} and ${extraWork.approved} is null)`;
+// Subqueries and not joins: each is then one look-up by key, however many rows the planner expects.
+const customerName = sql<string | null>`coalesce(
+  ${sql`(select ${users.name} from ${users} where ${users.id} = ${bookings.ownerId})`},
+  ${sql`(select ${guests.name} from ${guests} where ${guests.id} = ${bookings.guestId})`})`;
+
+const distanceUnit = sql<DistanceUnit | null>`(${sql`select ${motorcycles.distanceUnit}
+  from ${motorcycles} where ${motorcycles.id} = ${bookings.motorcycleId}`})`;
+
+const awaitingAnswer = sql<boolean>`${isActiveStatus(bookings.status)} and (${sql`select count(*) > 0
+  from ${extraWork} where ${extraWork.bookingId} = ${bookings.id} and ${extraWork.approved} is null`})`;
 
 /** Bookings with what the counter needs to know of each, for a caller to narrow and order. */
 export function selectJobs(db: Db) {
   return db
-    .select({
-      ...getTableColumns(bookings),
-      customerName: sql<string | null>`coalesce(${users.name}, ${guests.name})`,
-      distanceUnit: motorcycles.distanceUnit,
-      awaitingAnswer,
-    })
-    .from(bookings)
-    .leftJoin(users, eq(users.id, bookings.ownerId))
-    .leftJoin(guests, eq(guests.id, bookings.guestId))
-    .leftJoin(motorcycles, eq(motorcycles.id, bookings.motorcycleId));
+    .select({ ...getTableColumns(bookings), customerName, distanceUnit, awaitingAnswer })
+    .from(bookings);
 }
 
 export function toJob(row: Awaited<ReturnType<typeof selectJobs>>[number], now: Date): Job {
