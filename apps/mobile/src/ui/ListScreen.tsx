@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { Button } from './Button';
 import { AwaitingData, type Query } from './QueryState';
 import { type FrameProps, ScreenFrame, useColumn, useRefreshControl } from './ScreenFrame';
 import { makeStyles, radius, space, useColours } from './theme';
+import { VirtualList } from './VirtualList';
 
 /** What an infinite query adds. A list given one loads the next page as its end comes near. */
 interface Paging {
@@ -35,19 +36,18 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactElement {
     const ready = query.fetchStatus === 'idle' && !query.isFetchNextPageError;
     if (query.hasNextPage && ready) query.fetchNextPage?.();
   };
-  const rowStyle = (index: number): object[] => [
+  const rowStyle = (index: number, isLast: boolean): object[] => [
     styles.row,
     ...(index === 0 ? [styles.first] : []),
-    ...(index === items.length - 1 ? [styles.last] : []),
+    ...(isLast ? [styles.last] : []),
   ];
   return (
     <ScreenFrame query={query} footer={props.footer} width={props.width}>
-      <FlatList
-        tabIndex={0}
-        data={items}
+      <VirtualList
+        items={items}
         keyExtractor={keyOf}
-        renderItem={({ item, index }) => (
-          <View style={look === 'rows' ? rowStyle(index) : styles.card}>
+        renderItem={(item, index, isLast) => (
+          <View style={look === 'rows' ? rowStyle(index, isLast) : styles.card}>
             {renderItem(item, index)}
           </View>
         )}
@@ -57,7 +57,6 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactElement {
         }
         ListFooterComponent={<NextPage query={query} />}
         onEndReached={loadMore}
-        windowSize={7}
         keyboardShouldPersistTaps="handled"
         refreshControl={useRefreshControl(query)}
         style={styles.scroller}

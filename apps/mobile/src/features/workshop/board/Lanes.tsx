@@ -2,13 +2,14 @@ import type { Job } from '@kickstand/contract';
 import type { Lane } from '@kickstand/domain/board';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ListScreen } from '../../../ui/ListScreen';
 import { type Query, QueryState } from '../../../ui/QueryState';
 import { ScreenFrame, useColumn, useRefreshControl } from '../../../ui/ScreenFrame';
 import { Inline } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { radius, space, useColours } from '../../../ui/theme/index';
+import { VirtualList } from '../../../ui/VirtualList';
 
 interface FilledLane {
   lane: Lane;
@@ -76,12 +77,10 @@ export function LaneColumns({ query, lanes, renderJob, toolbar, empty }: LanesPr
           <View style={styles.columnHead}>
             <LaneHeading {...filled} />
           </View>
-          <FlatList
-            tabIndex={0}
-            data={filled.jobs}
+          <VirtualList
+            items={filled.jobs}
             keyExtractor={(job) => job.id}
-            renderItem={({ item }) => renderJob(item)}
-            windowSize={5}
+            renderItem={renderJob}
             refreshControl={refreshControl}
             contentContainerStyle={styles.cards}
           />
