@@ -13,6 +13,7 @@ export const jobSchema = v.object({
   /** Extra work has been proposed and not answered. */
   awaitingAnswer: v.boolean(),
   distanceUnit: v.picklist(DISTANCE_UNITS),
+  /** Not started after its time, or not finished after the time that was promised. */
   late: v.boolean(),
   overdue: v.boolean(),
 });

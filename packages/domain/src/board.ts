@@ -20,8 +20,16 @@ export function laneOf({ status, waitingForParts, awaitingAnswer }: Progress): L
   return waitingForParts || awaitingAnswer ? 'waiting' : 'inShop';
 }
 
-/** A walk-in is already here, so it is never late. */
-export function isLate(booking: BookingState & { source: BookingSource }, now: Date): boolean {
-  if (booking.status !== 'scheduled' || booking.source === 'walk_in') return false;
-  return now.getTime() - new Date(booking.startsAt).getTime() >= LATE_AFTER_MINUTES * MINUTE;
+interface Timing extends BookingState {
+  readonly source: BookingSource;
+  readonly expectedReady: { readonly at: Date | string } | null;
+}
+
+/** The rider has not come, or the work has missed its promised time. A walk-in is already here. */
+export function isLate({ status, source, startsAt, expectedReady }: Timing, now: Date): boolean {
+  const since = (instant: Date | string): number => now.getTime() - new Date(instant).getTime();
+  if (status === 'in_progress') return expectedReady !== null && since(expectedReady.at) > 0;
+  return (
+    status === 'scheduled' && source !== 'walk_in' && since(startsAt) >= LATE_AFTER_MINUTES * MINUTE
+  );
 }

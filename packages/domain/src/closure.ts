@@ -32,3 +32,10 @@ export const newClosureSchema = v.pipe(
     ['to'],
   ),
 );
+
+export function closuresOn<Kept extends Record<'from' | 'to', string>>(
+  closures: readonly Kept[],
+  date: string,
+): Kept[] {
+  return closures.filter(({ from, to }) => from < `${date}T24:00` && to > `${date}T00:00`);
+}

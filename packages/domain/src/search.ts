@@ -15,7 +15,17 @@ export function readProtocol(typed: string): string | undefined {
   return date && `MNT-${date}-${sequence}`;
 }
 
+/** The end of a phone number, which is the same with or without a country's or a trunk prefix. */
+export const PHONE_TAIL_DIGITS = 8;
+
+/** A number with more digits than a protocol is a phone's, with some prefix. */
+function withoutDiallingPrefix(typed: string): string {
+  const digits = typed.replace(/[\s()+.-]/g, '');
+  return /^\d{11,}$/.test(digits) ? digits.slice(-PHONE_TAIL_DIGITS) : typed;
+}
+
 export const searchField: Field<string> = v.pipe(
   line(254),
   v.check(isSearchable, invalid('search_too_short', { min: MIN_SEARCH_LENGTH })),
+  v.transform(withoutDiallingPrefix),
 );

@@ -13,8 +13,8 @@ export const MAX_EARLIER_VISITS = 10;
 export const newUpdateSchema = v.object({
   text: v.optional(optionalText(MAX_MESSAGE_LENGTH)),
   waitingForParts: v.optional(v.boolean()),
-  /** On the unit's wall clock. */
-  expectedReady: v.optional(localDateTimeField),
+  /** On the unit's wall clock. Null takes back a time that was given. */
+  expectedReady: v.nullish(localDateTimeField),
 });
 export const newExtraWorkSchema = v.object({
   description: text(MAX_EXTRA_WORK_LENGTH),

@@ -1,3 +1,4 @@
+import { closuresOn } from '../closure';
 import type { TimeRange, WeeklyBreaks, WeeklyHours } from '../hours';
 import { minuteOfDay, timeOfDay, weekdayOf } from '../time';
 import { type Span, subtract, totalLength } from './spans';
@@ -29,10 +30,6 @@ export interface DayPlan {
   readonly working: readonly Span[];
   /** The length of this weekday's work when no closure cuts it short. */
   readonly usualMinutes: number;
-}
-
-export function closuresOn<Kept extends Closure>(closures: readonly Kept[], date: string): Kept[] {
-  return closures.filter(({ from, to }) => from < `${date}T24:00` && to > `${date}T00:00`);
 }
 
 function minutesOf([start, end]: TimeRange): Span {

@@ -1,7 +1,7 @@
-import { wallTime } from '../closure';
+import { closuresOn, wallTime } from '../closure';
 import { MINUTE } from '../time';
 import type { MisfitReason } from '../unit';
-import { type Closure, closuresOn, type DayPlan, planDay, type Timetable } from './day-plan';
+import { type Closure, type DayPlan, planDay, type Timetable } from './day-plan';
 import { fitsTheDay } from './lifts';
 import { offersService } from './offer';
 import { hasLiftFor, type Job } from './slots';

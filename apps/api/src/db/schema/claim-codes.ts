@@ -2,7 +2,7 @@ import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { motorcycles } from './motorcycles';
 
-/** A code printed on a guest's job card. Using one removes all of that motorcycle's. */
+/** A code printed on a guest's job card. It opens nothing once its motorcycle has an owner. */
 export const claimCodes = pgTable(
   'claim_codes',
   {

@@ -1,6 +1,6 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, primaryId } from './columns';
-import { SHORT_PENDING_LIST, searchKey, trigramsOf } from './search';
+import { phoneTail, SHORT_PENDING_LIST, searchKey, trigramsOf } from './search';
 import { units } from './units';
 
 /** A customer of one unit who has no account. */
@@ -16,7 +16,7 @@ export const guests = pgTable(
     createdAt: instant().notNull(),
   },
   (guest) => [
-    index('guests_by_phone').on(guest.unitId, searchKey(guest.phone)),
+    index('guests_by_phone_tail').on(guest.unitId, phoneTail(guest.phone)),
     index('guests_search')
       .using('gin', trigramsOf(searchKey(guest.name)))
       .with(SHORT_PENDING_LIST),

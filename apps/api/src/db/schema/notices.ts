@@ -53,7 +53,9 @@ export interface NoticeFacts {
   detail?: string | null;
   /** What an update changed. */
   waitingForParts?: boolean;
-  expectedReady?: { localDate: string; localTime: string };
+  expectedReady?: { localDate: string; localTime: string } | null;
+  /** `detail` names extra work that is no longer proposed. */
+  withdrawn?: true;
   price?: { minor: number; currency: string };
   overdue?: boolean;
 }

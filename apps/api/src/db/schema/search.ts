@@ -1,3 +1,4 @@
+import { PHONE_TAIL_DIGITS } from '@kickstand/domain/search';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 import { sql } from 'drizzle-orm';
 
@@ -7,6 +8,10 @@ import { sql } from 'drizzle-orm';
  */
 export function searchKey(value: SQLWrapper): SQL<string> {
   return sql`regexp_replace(lower(normalize(${value}, NFD)), '[\\u0300-\\u036f\\u2010-\\u2015\\u2019[:space:]''().+/%_\\\\-]', '', 'g')`;
+}
+
+export function phoneTail(phone: SQLWrapper): SQL<string> {
+  return sql`right(${searchKey(phone)}, ${sql.raw(String(PHONE_TAIL_DIGITS))})`;
 }
 
 export function holds(key: SQL, typed: string): SQL {

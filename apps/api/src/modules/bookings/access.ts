@@ -4,7 +4,7 @@ import { prepared } from '../../db/prepared';
 import { type BookingRow, bookings } from '../../db/schema/bookings';
 import type { Actor } from '../../http/context';
 import { found } from '../../http/problem';
-import { lockBookingRow, lockKeepers } from './locks';
+import { lockBookingRow, lockGuest, lockKeepers } from './locks';
 
 type Belonging = Pick<BookingRow, 'ownerId' | 'unitId'>;
 
@@ -33,8 +33,17 @@ export async function readVisibleBooking(
   return visibleTo(actor, (await bookingById(db).execute({ id }))[0]);
 }
 
+/** Authorises, and takes the locks that come before a booking's own. */
+export async function lockKeepersOf(tx: Tx, actor: Actor, id: string): Promise<void> {
+  const read = (): Promise<BookingRow> => readVisibleBooking({ db: tx, actor }, id);
+  const seen = await read();
+  // A claim may be moving a guest's booking to another owner and motorcycle; its lock waits that out.
+  if (seen.guestId) await lockGuest(tx, seen.guestId);
+  await lockKeepers(tx, seen.guestId ? await read() : seen);
+}
+
 /** How every change to a booking begins: it is authorised and locked, after its owner and bike. */
 export async function lockVisibleBooking(tx: Tx, actor: Actor, id: string): Promise<BookingRow> {
-  await lockKeepers(tx, await readVisibleBooking({ db: tx, actor }, id));
+  await lockKeepersOf(tx, actor, id);
   return visibleTo(actor, await lockBookingRow(tx, id));
 }

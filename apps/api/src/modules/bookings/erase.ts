@@ -5,6 +5,7 @@ import { ratings } from '../../db/schema/ratings';
 import { bookingUpdates, extraWork, internalNotes } from '../../db/schema/timeline';
 import type { Context } from '../../http/context';
 import { Problem } from '../../http/problem';
+import { bookingChanged, publish } from '../live/publish';
 import { type Keeper, keptBy, lockGarage } from './keeper';
 import { applyTransition } from './status';
 
@@ -33,7 +34,7 @@ export async function eraseFromBookings(ctx: Context, tx: Tx, keeper: Keeper): P
     tx.delete(internalNotes).where(inArray(internalNotes.bookingId, ids)),
   ]);
   // Last, since it cuts the links that the bookings are found by.
-  await tx
+  const erased = await tx
     .update(bookings)
     .set({
       ownerId: null,
@@ -48,5 +49,14 @@ export async function eraseFromBookings(ctx: Context, tx: Tx, keeper: Keeper): P
       idempotencyKey: null,
       requestDigest: null,
     })
-    .where(keptBy(bookings, keeper));
+    .where(keptBy(bookings, keeper))
+    .returning({
+      id: bookings.id,
+      ownerId: bookings.ownerId,
+      unitId: bookings.unitId,
+      status: bookings.status,
+    });
+  // One message has a unit's open screens read again, and so forget the name.
+  const onePerUnit = new Map(erased.map((booking) => [booking.unitId, bookingChanged(booking)]));
+  await publish(tx, [...onePerUnit.values()]);
 }

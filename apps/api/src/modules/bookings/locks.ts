@@ -102,9 +102,8 @@ export async function lockBookingRow(tx: Tx, bookingId: string): Promise<Booking
 /** The locks that come before a booking's own: those of its owner and motorcycle, if it has them. */
 export async function lockKeepers(
   tx: Tx,
-  { ownerId, guestId, motorcycleId }: Pick<BookingRow, 'ownerId' | 'guestId' | 'motorcycleId'>,
+  { ownerId, motorcycleId }: Pick<BookingRow, 'ownerId' | 'motorcycleId'>,
 ): Promise<void> {
-  if (guestId) await lockGuest(tx, guestId);
   await Promise.all([
     ownerId && lockOwner(tx, ownerId),
     motorcycleId && lockMotorcycle(tx, motorcycleId),

@@ -7,9 +7,9 @@ import type { Context, Handler } from '../../http/context';
 import { Problem, refuseIf } from '../../http/problem';
 import { announceBooking } from '../notices/announce';
 import { reserveSlot } from '../scheduling/reserve';
-import { readVisibleBooking } from './access';
+import { lockKeepersOf, readVisibleBooking } from './access';
 import { readBookingDetail } from './detail';
-import { lockKeepers, lockUnit } from './locks';
+import { lockUnit } from './locks';
 import { updateBooking } from './update';
 
 /** The day that is left needs no lock: giving a slot back can never overfill it. */
@@ -42,10 +42,9 @@ async function move(ctx: Context, tx: Tx, booking: BookingRow, startsAt: Date): 
 
 export const rescheduleBooking: Handler<'rescheduleBooking'> = (ctx, { params, body }) =>
   ctx.transaction(async (tx) => {
-    const reader = { db: tx, actor: ctx.actor };
-    await lockKeepers(tx, await readVisibleBooking(reader, params.id));
+    await lockKeepersOf(tx, ctx.actor, params.id);
     // Every change to an active booking holds its motorcycle's lock, so this second look stays true.
-    const booking = await readVisibleBooking(reader, params.id);
+    const booking = await readVisibleBooking({ db: tx, actor: ctx.actor }, params.id);
     // A retry after a lost reply finds the booking already there, and changes nothing.
     const isThere =
       booking.status === 'scheduled' && booking.startsAt.getTime() === body.startsAt.getTime();

@@ -80,6 +80,32 @@ test('the rider is asked about extra work, and their answer is final', async ({ 
   expect(await isAwaited()).toBe(false);
 });
 
+test('a proposal corrected after a lost reply is not made twice, and the rider hears of one withdrawn', async ({
+  make,
+}) => {
+  const job = await inTheShop(make);
+  const { staff, latestNotice } = job;
+  const params = await propose(job, 'key');
+  const body = { description: 'Brake pads, front', priceMinor: 4550 };
+
+  expect((await staff.api.proposeExtraWork({ params, body, idempotencyKey: 'key' })).status).toBe(
+    422,
+  );
+  expect((await staff.api.withdrawExtraWork({ params })).body.extraWork).toEqual([]);
+  expect(await latestNotice()).toContain('We no longer propose this extra work: Brake pads');
+});
+
+test('a ready time stands until it is changed or taken back', async ({ make }) => {
+  const { staff, params, latestNotice } = await inTheShop(make);
+  const readyAfter = async (body) =>
+    (await staff.api.postUpdate({ params, body })).body.expectedReady;
+
+  await readyAfter({ expectedReady: '2027-03-10T16:00' });
+  expect(await readyAfter({ text: 'Washed' })).toMatchObject({ localTime: '16:00' });
+  expect(await readyAfter({ expectedReady: null })).toBeNull();
+  expect(await latestNotice()).toContain('We cannot say yet when it will be ready.');
+});
+
 test('of two answers at once one stands, and one by phone names who recorded it', async ({
   make,
 }) => {

@@ -17,13 +17,19 @@ interface Addition {
   readonly idempotencyKey?: string;
 }
 
+/** How much of an id stands for the key. The rest stands for what was sent under it. */
+const KEY_PART = 28;
+
 /** The same request under the same key gets the same id, which is how a retry is known. */
 function idOf({ params, body, idempotencyKey }: Addition): string {
   if (idempotencyKey === undefined) return randomUUID();
-  const hex = createHash('sha256')
-    .update(JSON.stringify([params.id, idempotencyKey, body]))
-    .digest('hex');
-  return hex.replace(/(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+  const hexOf = (value: unknown): string =>
+    createHash('sha256').update(JSON.stringify(value)).digest('hex');
+  const ofKey = hexOf([params.id, idempotencyKey]).replace(
+    /(.{8})(.{4})(.{3})(.{3})(.{4}).*/,
+    '$1-$2-8$3-8$4-$5',
+  );
+  return ofKey + hexOf([idempotencyKey, body]).slice(0, 8);
 }
 
 /** Locks the booking and has `add` write its new entry, unless an earlier try already did. */
@@ -40,7 +46,9 @@ export async function addOnce(
     .select({ id: table.id })
     .from(table)
     .where(eq(table.bookingId, booking.id));
-  if (entries.some((entry) => entry.id === id)) return;
+  const earlier = entries.find((entry) => entry.id.startsWith(id.slice(0, KEY_PART)));
+  if (earlier?.id === id) return;
+  if (earlier) throw new Problem(422, 'idempotency_key_reused');
   if (entries.length >= MAX_ENTRIES_PER_BOOKING) {
     throw new Problem(409, 'too_many_entries', { values: { max: MAX_ENTRIES_PER_BOOKING } });
   }

@@ -63,7 +63,11 @@ export const withdrawExtraWork: Handler<'withdrawExtraWork'> = (ctx, { params })
   ctx.transaction(async (tx) => {
     const { booking, work } = await lockProposal(ctx, tx, params);
     if (work.approved !== null) throw new Problem(409, 'already_answered');
+    refuseIfFinished(booking);
     await tx.delete(extraWork).where(eq(extraWork.id, work.id));
-    await announceBooking(ctx, tx, booking);
+    await announceBooking(ctx, tx, booking, 'update', {
+      detail: work.description,
+      withdrawn: true,
+    });
     return readBookingDetail(tx, ctx.actor, booking.id);
   });

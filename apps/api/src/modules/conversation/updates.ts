@@ -16,11 +16,13 @@ function changesOf(
   booking: BookingRow,
   update: Update,
   now: Date,
-): { waitingForParts?: boolean; expectedReadyAt?: Date } {
+): { waitingForParts?: boolean; expectedReadyAt?: Date | null } {
   const [date, time] = update.expectedReady?.split('T') ?? [];
-  const ready = date && time ? instantAt(date, time, booking.timezone) : undefined;
-  const isNewTime = ready !== undefined && ready.getTime() !== booking.expectedReadyAt?.getTime();
-  if (isNewTime && ready <= now) throw fieldProblem('expectedReady', { code: 'ready_time_past' });
+  const ready = date && time ? instantAt(date, time, booking.timezone) : null;
+  const isNewTime =
+    update.expectedReady !== undefined && ready?.getTime() !== booking.expectedReadyAt?.getTime();
+  if (isNewTime && ready && ready <= now)
+    throw fieldProblem('expectedReady', { code: 'ready_time_past' });
   return {
     waitingForParts:
       update.waitingForParts === booking.waitingForParts ? undefined : update.waitingForParts,
@@ -30,7 +32,7 @@ function changesOf(
 
 function kindOf({ waitingForParts, expectedReadyAt }: ReturnType<typeof changesOf>): UpdateKind {
   if (waitingForParts !== undefined) return waitingForParts ? 'waiting' : 'resumed';
-  return expectedReadyAt ? 'ready_time' : 'note';
+  return expectedReadyAt === undefined ? 'note' : 'ready_time';
 }
 
 export const postUpdate: Handler<'postUpdate'> = (ctx, input) =>

@@ -107,6 +107,7 @@ test('staff find their own past customers by anything, and other riders only by 
     contactPhone: '911 111 111',
   });
   const { email, id } = stranger.rider;
+  await make.motorcycle(regular.rider, { plate: 'NEVER-HERE' });
 
   expect(await customers(workshop, 'rita')).toMatchObject([
     {
@@ -142,7 +143,7 @@ test('a guest who calls again is the same guest with the same bike, and has earl
   const again = await make.guestBooking(workshop, {
     ...guest,
     name: 'gil vaz',
-    phone: '912000333',
+    phone: '+351912000333',
     plate: 'GV01AA',
   });
 

@@ -1,5 +1,6 @@
 import type { Customer } from '@kickstand/contract';
 import { and, desc, eq, getTableColumns, inArray, isNotNull, or, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import type { Db } from '../../db/database';
 import { users } from '../../db/schema/accounts';
 import { bookings, isActiveStatus } from '../../db/schema/bookings';
@@ -8,6 +9,8 @@ import { motorcycles } from '../../db/schema/motorcycles';
 import type { Handler } from '../../http/context';
 import { ownUnitId } from '../units/read';
 import { matchingBookings } from '../workshop/matching';
+
+const visits = alias(bookings, 'visits');
 
 const MAX_CUSTOMERS = 8;
 /** A regular has many bookings, so more of those are read than customers are shown. */
@@ -67,10 +70,14 @@ async function pastCustomers(db: Db, unitId: string, typed: string): Promise<Fou
 
 export const findCustomers: Handler<'findCustomers'> = async ({ db, actor }, { params, query }) => {
   const unitId = ownUnitId(actor, params.id);
-  const people = query.q.includes('@')
+  const byEmail = query.q.includes('@');
+  const people = byEmail
     ? await riderWithEmail(db, unitId, query.q.toLowerCase())
     : await pastCustomers(db, unitId, query.q);
   const ids = people.map((person) => person.id);
+  // Only the rider's own address opens their whole garage; a name finds what has been here.
+  const hasBeenHere = sql`exists (select from ${bookings} ${visits}
+    where ${visits.motorcycleId} = ${motorcycles.id} and ${visits.unitId} = ${unitId} offset 0)`;
   const bikes = await db
     .select({ ...getTableColumns(motorcycles), booked: sql<boolean>`${bookings.id} is not null` })
     .from(motorcycles)
@@ -78,7 +85,12 @@ export const findCustomers: Handler<'findCustomers'> = async ({ db, actor }, { p
       bookings,
       and(eq(bookings.motorcycleId, motorcycles.id), isActiveStatus(bookings.status)),
     )
-    .where(or(inArray(motorcycles.ownerId, ids), inArray(motorcycles.guestId, ids)))
+    .where(
+      and(
+        or(inArray(motorcycles.ownerId, ids), inArray(motorcycles.guestId, ids)),
+        byEmail ? undefined : hasBeenHere,
+      ),
+    )
     .orderBy(motorcycles.createdAt, motorcycles.id);
   return {
     items: people.map((person) => ({

@@ -1,4 +1,4 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Tx } from '../../db/database';
 import { only } from '../../db/rows';
@@ -6,7 +6,7 @@ import { users } from '../../db/schema/accounts';
 import { bookings } from '../../db/schema/bookings';
 import { type GuestRow, guests } from '../../db/schema/guests';
 import { type MotorcycleRow, motorcycles } from '../../db/schema/motorcycles';
-import { searchKey } from '../../db/schema/search';
+import { phoneTail, searchKey } from '../../db/schema/search';
 import type { Input } from '../../http/context';
 import { found } from '../../http/problem';
 import { type Keeper, lockGarage, refuseIfGarageFull, withSamePlate } from '../bookings/keeper';
@@ -36,16 +36,16 @@ async function isKnownRider(
 
 /** A guest who calls again under the same name and number is the same guest. */
 async function guestNamed(tx: Tx, values: Omit<GuestRow, 'id'>): Promise<GuestRow> {
-  const isSame = (column: PgColumn, typed: string): SQL =>
-    eq(searchKey(column), searchKey(sql`${typed}::text`));
+  const isSame = (keyOf: (value: SQLWrapper) => SQL, column: PgColumn, typed: string): SQL =>
+    eq(keyOf(column), keyOf(sql`${typed}::text`));
   const [known] = await tx
     .select()
     .from(guests)
     .where(
       and(
         eq(guests.unitId, values.unitId),
-        isSame(guests.phone, values.phone),
-        isSame(guests.name, values.name),
+        isSame(phoneTail, guests.phone, values.phone),
+        isSame(searchKey, guests.name, values.name),
       ),
     )
     .limit(1)

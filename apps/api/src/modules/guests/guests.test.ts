@@ -43,6 +43,7 @@ test('a code moves the bike and its history into an account, once, and is never 
   expect((await rider.api.listBookings()).body.items).toHaveLength(2);
   for (const spent of [code, reprinted])
     expect((await claim(other, spent)).code).toBe('claim_code_wrong');
+  expect((await claim(rider, code)).motorcycleId).toBe(past.motorcycleId);
   expect(await tablesHolding(db, 'Guerreiro')).toEqual([]);
   expect((await workshop.staff.api.issueClaimCode({ params: next })).body.code).toBe('not_a_guest');
 });

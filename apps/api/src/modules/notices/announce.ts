@@ -13,7 +13,10 @@ export type BookingNoticeKind = Exclude<NoticeKind, 'reminder' | 'due'>;
 type NewNotice = Omit<typeof notices.$inferInsert, 'id' | 'createdAt'>;
 
 /** What a notice says beyond the booking itself. */
-type News = Pick<NoticeFacts, 'detail' | 'waitingForParts' | 'expectedReady' | 'price'>;
+type News = Pick<
+  NoticeFacts,
+  'detail' | 'waitingForParts' | 'expectedReady' | 'price' | 'withdrawn'
+>;
 
 type AnnouncedBooking = Pick<
   BookingRow,

@@ -1,7 +1,7 @@
 import { weekdayOf } from '@kickstand/domain';
+import { closuresOn } from '@kickstand/domain/closure';
 import {
   type Closure,
-  closuresOn,
   type DayPlan,
   planDay,
   type Timetable,

@@ -32,11 +32,13 @@ export function selectJobs(db: Db) {
 
 export function toJob(row: Awaited<ReturnType<typeof selectJobs>>[number], now: Date): Job {
   const { expectedReadyAt: at, timezone } = row;
+  const expectedReady = at && { at, ...wallClock(at, timezone) };
+  const { status, source, startsAt } = row;
   return {
     ...row,
     distanceUnit: row.distanceUnit ?? 'km',
-    expectedReady: at && { at, ...wallClock(at, timezone) },
-    late: isLate(row, now),
+    expectedReady,
+    late: isLate({ status, source, startsAt, expectedReady }, now),
     overdue: isOverdue(row, now),
   };
 }

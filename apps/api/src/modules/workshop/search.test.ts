@@ -25,6 +25,7 @@ test('a search finds part of a plate, protocol, name or phone, however typed, in
     "d'avila",
     'INÊS',
     '5550199',
+    '+55 021 5550-199',
     online.protocol.toLowerCase(),
     online.protocol.replaceAll('-', ' '),
     '0308-0001',

@@ -1,5 +1,5 @@
 import { addDays, datesBetween } from '@kickstand/domain';
-import { closuresOn } from '@kickstand/domain/scheduling/day-plan';
+import { closuresOn } from '@kickstand/domain/closure';
 import { loadOf } from '@kickstand/domain/scheduling/load';
 import { wallClock } from '@kickstand/domain/scheduling/zone';
 import { sql } from 'drizzle-orm';

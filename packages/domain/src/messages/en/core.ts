@@ -39,7 +39,8 @@ export const core = {
   motorcycle_already_booked: 'This motorcycle already has an active booking.',
   mileage_below_last:
     'Mileage cannot be lower than last recorded ({{last, number}} {{distanceUnit}}).',
-  idempotency_key_reused: 'That idempotency key was used for a different booking.',
+  idempotency_key_reused:
+    'Your earlier try did go through, so this changed one was not saved. Check before you send it again.',
   illegal_transition: 'This booking’s status does not allow that change.',
   cancel_window_closed: 'Bookings can be cancelled or moved until 2 hours before they start.',
   reason_required: 'Give a reason for cancelling.',

@@ -41,7 +41,8 @@ export const core: typeof english = {
   motorcycle_already_booked: 'Esta moto já tem um agendamento ativo.',
   mileage_below_last:
     'A quilometragem não pode ser menor que a última registrada ({{last, number}} {{distanceUnit}}).',
-  idempotency_key_reused: 'Essa chave de idempotência foi usada em outro agendamento.',
+  idempotency_key_reused:
+    'A tentativa anterior deu certo, por isso esta versão alterada não foi salva. Confira antes de enviar de novo.',
   illegal_transition: 'O status deste agendamento não permite essa mudança.',
   cancel_window_closed: 'É possível cancelar ou remarcar até 2 horas antes do início.',
   reason_required: 'Informe o motivo do cancelamento.',

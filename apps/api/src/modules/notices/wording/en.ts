@@ -22,6 +22,8 @@ export const en = {
   'update.waiting': 'We are waiting for parts.',
   'update.resumed': 'The parts have arrived.',
   'update.ready': 'We expect it to be ready on {{when}}.',
+  'update.notReady': 'We cannot say yet when it will be ready.',
+  'update.withdrawn': 'We no longer propose this extra work: {{detail}}',
   'extra_work.headline': 'Your approval is needed',
   'extra_work.body': 'Please approve or decline extra work on your {{bike}}.',
   'extra_work.offer': '{{detail}}: {{price}}',

@@ -34,10 +34,12 @@ function particulars(facts: NoticeFacts, topic: Topic, locale: Locale): string[]
   const t = translator(locale);
   const { detail, price, waitingForParts, expectedReady } = facts;
   if (price) return [t('extra_work.offer', { detail, price: wordPrice(price, locale) })];
+  if (facts.withdrawn) return [t('update.withdrawn', { detail })];
   if (detail && topic === 'cancelled') return [t('reason', { detail })];
   return [
     waitingForParts === undefined ? '' : t(waitingForParts ? 'update.waiting' : 'update.resumed'),
     expectedReady ? t('update.ready', { when: wordTime(expectedReady, locale) }) : '',
+    expectedReady === null ? t('update.notReady') : '',
     detail ?? '',
   ].filter(Boolean);
 }

@@ -24,6 +24,8 @@ export const ptBR: typeof en = {
   'update.waiting': 'Estamos aguardando peças.',
   'update.resumed': 'As peças chegaram.',
   'update.ready': 'A previsão de entrega é {{when}}.',
+  'update.notReady': 'Ainda não temos previsão de entrega.',
+  'update.withdrawn': 'Retiramos a proposta deste serviço extra: {{detail}}',
   'extra_work.headline': 'Precisamos da sua aprovação',
   'extra_work.body': 'Aprove ou recuse um serviço extra na sua {{bike}}.',
   'extra_work.offer': '{{detail}}: {{price}}',

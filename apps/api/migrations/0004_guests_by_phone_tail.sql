@@ -1,0 +1,2 @@
+DROP INDEX "guests_by_phone";--> statement-breakpoint
+CREATE INDEX "guests_by_phone_tail" ON "guests" USING btree ("unit_id",right(regexp_replace(lower(normalize("phone", NFD)), '[\u0300-\u036f\u2010-\u2015\u2019[:space:]''().+/%_\\-]', '', 'g'), 8));
