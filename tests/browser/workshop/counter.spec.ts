@@ -24,7 +24,7 @@ test('staff book a past customer in five taps, find the booking, and see earlier
   await option(page, 'Oil change').click();
   await timeOption(page, '15:00').click();
   await expectAccessible(page, 'customer-picked');
-  await button(page, 'Book').click();
+  await page.getByRole('button', { name: /^Book( for|$)/ }).click();
 
   await expect(shown(page, /New filter/)).toBeVisible();
   await expectAccessible(page, 'staff-booking');
@@ -54,7 +54,7 @@ test('an empty form names all that it lacks, and a time just taken loses nothing
     viewport: DESKTOP,
     serviceWorkers: 'block',
   });
-  await button(page, 'Book').click();
+  await page.getByRole('button', { name: /^Book( for|$)/ }).click();
   await expect(page.getByRole('alert')).toHaveCount(6);
 
   await page.route(/\/events/, (route) => route.abort());
@@ -65,10 +65,14 @@ test('an empty form names all that it lacks, and a time just taken loses nothing
   await option(page, 'Oil change').click();
   await timeOption(page, '15:00').click();
   await make.booking(workshop, { startsAt: make.slot(workshop.unit, '15:00', 0) });
-  await button(page, 'Book').click();
+  await page.getByRole('button', { name: /^Book( for|$)/ }).click();
   await expect(shown(page, 'That time was just taken')).toBeVisible();
   await timeOption(page, '16:00').click();
-  await button(page, 'Book').click();
+  await option(page, /\b10 March/).click();
+  await expect(button(page, 'Book')).toBeVisible();
+  await option(page, /\b8 March/).click();
+  await timeOption(page, '16:00').click();
+  await page.getByRole('button', { name: /^Book( for|$)/ }).click();
 
   await expect(card(page, 'EN-50-RB')).toBeVisible();
   expect((await stranger.api.listMotorcycles()).body.items).toMatchObject([{ model: 'Rebel 500' }]);
@@ -114,11 +118,18 @@ test('staff record an answer given by phone, and erase the guest', async ({ make
   await button(page, 'Declined by phone').click();
   await finishWith(page, 'Declined by phone');
   await expect(shown(page, /By phone, recorded by Sam Costa/)).toBeVisible();
+  await page.goto('/new-booking');
+  await box(page, 'Plate').fill('aa12bb');
+  await expect(shown(page, /This plate has been here before/)).toBeVisible();
+  await page.getByRole('button', { name: /João Guerreiro/ }).click();
+  await expect(shown(page, /already has an active booking/)).toBeVisible();
+  await page.goto(`/agenda/${booking.id}`);
   await button(page, 'Erase guest').click();
   await finishWith(page, 'Erase guest');
 
   await expect(shown(page, 'Erased customer')).toBeVisible();
   await expect(page.getByText(/Guerreiro|AA-12-BB|Rear tyre/)).toHaveCount(0);
+  await page.waitForFunction(() => !JSON.stringify(localStorage).includes('Guerreiro'));
 });
 
 test('bookings that a closure hits are listed first, then moved or cancelled with notice', async ({
@@ -143,6 +154,11 @@ test('bookings that a closure hits are listed first, then moved or cancelled wit
   const hit = ({ booking }) => page.getByRole('button', { name: new RegExp(booking.protocol) });
   await expect(hit(moved)).toBeVisible();
   await expectAccessible(page, 'closure-hits');
+  await page.goto('/agenda?date=2027-03-09');
+  await expect(shown(page, /^Closed .*: Power cut$/)).toBeVisible();
+  await expect(page.getByText('Hit by a closure')).toHaveCount(2);
+  await expectAccessible(page, 'board-closed');
+  await page.goto('/closures');
   await hit(moved).click();
   await button(page, 'Reschedule').click();
   await expect(option(page, /\b9 March/)).toBeDisabled();

@@ -60,7 +60,7 @@ test('a Saturday at a four-lift unit', async ({ make, openAs, setNow }) => {
     await expect(timeOption(counter, '16:00')).toHaveCount(0);
     await timeOption(counter, '10:00').click();
     await expectAccessible(counter, 'new-booking');
-    await button(counter, 'Book').click();
+    await counter.getByRole('button', { name: /^Book( for|$)/ }).click();
     await expect(shown(counter, 'Booked as MNT-270313-0001')).toBeVisible();
     await button(counter, 'Print job card').click();
     await expect(printout(counter)).toContainText(/JG-30-VS.*\w{4}-\w{4}-\w{4}/s);

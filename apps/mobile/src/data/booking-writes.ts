@@ -1,7 +1,9 @@
 import type { BodyOf, BookingDetail } from '@kickstand/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { api } from './core/api';
+import { refusalOf } from './core/failure';
 import { sendOnce } from './core/send-once';
+import { currentUser } from './core/session';
 import { useRefresh } from './refresh';
 
 interface BookingWrites {
@@ -15,6 +17,32 @@ interface BookingWrites {
   rate(booking: BookingDetail, body: BodyOf<'createRating'>): Promise<void>;
 }
 
+/** Whether this very change is the booking's last, as it is when only its reply was lost. */
+function isAlreadyMade(
+  booking: BookingDetail,
+  { toStatus, reason, ...details }: BodyOf<'changeBookingStatus'>,
+): boolean {
+  const wanted = Object.entries({ ...details, status: toStatus, cancelReason: reason });
+  return (
+    booking.events.at(-1)?.byUserId === currentUser()?.id &&
+    wanted.every(([name, value]) => value == null || booking[name as keyof BookingDetail] === value)
+  );
+}
+
+async function changeStatus(
+  id: string,
+  body: BodyOf<'changeBookingStatus'>,
+): Promise<BookingDetail> {
+  try {
+    return await api.changeBookingStatus({ params: { id }, body });
+  } catch (error) {
+    if (refusalOf(error)?.code !== 'illegal_transition') throw error;
+    const booking = await api.getBooking({ params: { id } });
+    if (isAlreadyMade(booking, body)) return booking;
+    throw error;
+  }
+}
+
 export function useBookingWrites(id: string): BookingWrites {
   const cache = useQueryClient();
   const refresh = useRefresh();
@@ -24,7 +52,7 @@ export function useBookingWrites(id: string): BookingWrites {
     await saving.then((booking) => cache.setQueryData(['bookings', id], booking)).finally(refresh);
   };
   return {
-    changeStatus: (body) => show(api.changeBookingStatus({ params, body })),
+    changeStatus: (body) => show(changeStatus(id, body)),
     correctMileage: (body) => show(api.correctBookingMileage({ params, body })),
     reschedule: (body) => show(api.rescheduleBooking({ params, body })),
     postUpdate: (body) =>

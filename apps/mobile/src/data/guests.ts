@@ -1,6 +1,7 @@
-import type { BodyOf, ReplyOf } from '@kickstand/contract';
+import type { BodyOf, BookingDetail, ReplyOf } from '@kickstand/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { api } from './core/api';
+import { discardDraftsAbout } from './core/drafts';
 import { useRefresh } from './refresh';
 
 export function issueClaimCode(id: string): Promise<ReplyOf<'issueClaimCode'>> {
@@ -18,7 +19,11 @@ export function useEraseGuest(id: string): (guestId: string) => Promise<void> {
   const cache = useQueryClient();
   return async (guestId) => {
     await api.eraseGuest({ params: { id, guestId } });
-    // This device's saved copies name them too.
+    // This device's drafts and saved copies name them too.
+    const theirs = cache
+      .getQueriesData<Partial<BookingDetail>>({ queryKey: ['bookings'] })
+      .flatMap(([, saved]) => (saved?.guestId === guestId ? (saved.id ?? []) : []));
+    discardDraftsAbout([guestId, ...theirs]);
     for (const root of ['bookings', 'workshop', 'customers'])
       void cache.resetQueries({ queryKey: [root] });
   };

@@ -19,6 +19,8 @@ interface SlotPickerProps {
   work: WantedWork;
   value: DatedSlot | null | undefined;
   onChange: (slot: DatedSlot) => void;
+  /** Another day is on show, so a time that was chosen is no longer the one in sight. */
+  onLeave?: () => void;
   /** One line of the days that have a free time, in place of the calendar. */
   compact?: boolean;
 }
@@ -27,7 +29,11 @@ interface SlotPickerProps {
 export function SlotPicker(props: SlotPickerProps): ReactElement {
   const { t } = useTranslation(['rider', 'common']);
   const format = useFormat();
-  const [picked, pick] = useState(props.value?.localDate);
+  const [picked, setPicked] = useState(props.value?.localDate);
+  const pick = (date: string | undefined): void => {
+    setPicked(date);
+    if (date !== props.value?.localDate) props.onLeave?.();
+  };
   return (
     <QueryState
       query={useAvailability(props.unitId, props.work)}

@@ -40,6 +40,15 @@ export function openDraft<Value>(name: string): Draft<Value> {
   };
 }
 
+/** Discards every draft that is named after one of these records, or that holds its id. */
+export function discardDraftsAbout(ids: readonly string[]): void {
+  for (const [key, value] of drafts) {
+    const draft = JSON.stringify([key, value]);
+    if (ids.some((id) => draft.includes(id)))
+      openDraft(key.slice(currentPrefix().length)).write(undefined);
+  }
+}
+
 function subscribe(listener: () => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);

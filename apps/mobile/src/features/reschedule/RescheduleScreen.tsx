@@ -85,6 +85,7 @@ function Reschedule({ booking }: { booking: BookingDetail }): ReactElement {
         work={{ bookingId: booking.id }}
         value={slot ?? booking}
         onChange={setSlot}
+        onLeave={() => setSlot(undefined)}
       />
     </Screen>
   );

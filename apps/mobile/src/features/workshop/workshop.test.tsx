@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
 import { bookingWith, NOW, pageOf, unit } from '../../testing/bookings';
+import { problem } from '../../testing/fake-api';
 import { renderApp } from '../../testing/render';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => undefined) }));
@@ -35,6 +36,42 @@ test('the board starts a late job with its mileage on arrival, and the job chang
   expect(api.callsTo('changeBookingStatus')).toMatchObject([
     { body: { toStatus: 'in_progress', mileageKm: 8640 } },
   ]);
+});
+
+test('an update sends only what the clerk changed, whatever a colleague did meanwhile', async () => {
+  const getBooking = bookingWith({ status: 'in_progress' });
+  const api = await renderApp('/agenda/booking-id', {
+    as: 'staff',
+    now: NOW,
+    api: { getUnit: unit, getBooking, postUpdate: getBooking },
+  });
+  await press('Post update');
+  await userEvent.type(await screen.findByLabelText('Message'), 'Washed');
+  await press('Post');
+
+  await waitFor(() => expect(api.callsTo('postUpdate')[0]?.body).toEqual({ text: 'Washed' }));
+});
+
+test('completing again after a lost reply ends as a success', async () => {
+  const events = [{ ...bookingWith().events[0], toStatus: 'completed', byUserId: 'staff-id' }];
+  const api = await renderApp('/agenda/booking-id', {
+    as: 'staff',
+    now: NOW,
+    api: {
+      getUnit: unit,
+      getBooking: bookingWith({ status: 'in_progress' }),
+      changeBookingStatus() {
+        api.replies.getBooking = bookingWith({ status: 'completed', events });
+        throw problem(409, 'illegal_transition');
+      },
+    },
+  });
+  await press('Complete');
+  await screen.findByLabelText('Work done');
+
+  await userEvent.press(screen.getAllByRole('button', { name: 'Complete' })[0]);
+
+  await waitFor(() => expect(screen.queryByLabelText('Work done')).toBeNull());
 });
 
 test('a guest’s job card goes to the printer with a code and without the internal notes', async () => {

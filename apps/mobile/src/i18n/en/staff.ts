@@ -7,11 +7,18 @@ export default {
     nextDay: 'Next day',
     empty: 'No bookings on this day',
     noneMatch: 'No bookings with that status',
+    closed: 'Closed {{when}}: {{reason}}',
+    closuresTab: 'Closures',
     daySheet: 'Day sheet',
     printDay: 'Print the day sheet',
   },
   lane: { arriving: 'Arriving', inShop: 'In the shop', waiting: 'Waiting', done: 'Done' },
-  mark: { late: 'Late', overdue: 'Overdue', carriedOver: 'Carried over' },
+  mark: {
+    late: 'Late',
+    overdue: 'Overdue',
+    carriedOver: 'Carried over',
+    closed: 'Hit by a closure',
+  },
   source: { online: 'Booked online', phone: 'Phone booking', walk_in: 'Walk-in' },
   action: {
     start: 'Start',
@@ -89,8 +96,9 @@ export default {
     takeIn: 'Take it in',
     booked: 'Booked as {{protocol}}',
     bookedWithoutLift: 'Booked as {{protocol}}, though no lift is free for it.',
-    bookedEarlier:
-      'The last booking, whose reply was lost, did go through. Check the agenda before you book this one.',
+    bookFor: 'Book for {{when}}',
+    knownPlate:
+      'This plate has been here before. Choose its customer, unless it has changed hands.',
   },
   week: {
     title: 'Week',

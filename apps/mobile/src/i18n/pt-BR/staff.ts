@@ -10,11 +10,18 @@ export default {
     nextDay: 'Dia seguinte',
     empty: 'Nenhum agendamento neste dia',
     noneMatch: 'Nenhum agendamento com esse status',
+    closed: 'Fechado {{when}}: {{reason}}',
+    closuresTab: 'Folgas',
     daySheet: 'Folha do dia',
     printDay: 'Imprimir a folha do dia',
   },
   lane: { arriving: 'A chegar', inShop: 'Na oficina', waiting: 'Aguardando', done: 'Encerrados' },
-  mark: { late: 'Atrasado', overdue: 'Vencido', carriedOver: 'De outro dia' },
+  mark: {
+    late: 'Atrasado',
+    overdue: 'Vencido',
+    carriedOver: 'De outro dia',
+    closed: 'Afetado por fechamento',
+  },
   source: { online: 'Agendado on-line', phone: 'Por telefone', walk_in: 'Encaixe' },
   action: {
     start: 'Iniciar',
@@ -93,8 +100,9 @@ export default {
     takeIn: 'Encaixar',
     booked: 'Agendado como {{protocol}}',
     bookedWithoutLift: 'Agendado como {{protocol}}, embora não haja elevador livre.',
-    bookedEarlier:
-      'O último agendamento, cuja resposta se perdeu, foi feito. Confira a agenda antes de fazer este.',
+    bookFor: 'Agendar para {{when}}',
+    knownPlate:
+      'Esta placa já passou por aqui. Escolha o cliente, a menos que a moto tenha mudado de dono.',
   },
   week: {
     title: 'Semana',

@@ -16,6 +16,7 @@ export const admin: Area = {
       order: 40,
       icon: CalendarOff,
       title: (t) => t('admin:closures.title'),
+      label: (t) => t('staff:agenda.closuresTab'),
       load: () => import('../../features/closures/OwnClosuresScreen'),
     },
     {

@@ -42,7 +42,10 @@ export function BookingTimeline({ booking }: { booking: BookingDetail }): ReactE
     const when = announced && format.dateTime(announced);
     const news =
       when && t(kind === 'rescheduled' ? 'timeline.movedTo' : 'timeline.readyAt', { when });
-    const detail = [news, text].filter(Boolean).join('\n') || undefined;
+    const detail =
+      [news ?? (kind === 'ready_time' && t('timeline.noReadyTime')), text]
+        .filter(Boolean)
+        .join('\n') || undefined;
     return {
       ...updateLooks[kind],
       ...moment,

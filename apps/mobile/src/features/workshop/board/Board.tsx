@@ -1,17 +1,22 @@
 import type { Job } from '@kickstand/contract';
 import type { BookingStatus } from '@kickstand/domain';
 import { LANES, laneOf } from '@kickstand/domain/board';
+import { closuresOn } from '@kickstand/domain/closure';
+import CalendarOffIcon from 'lucide-react-native/icons/calendar-off';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useClosures } from '../../../data/closures';
 import { useUser } from '../../../data/core/session';
 import { useUnit } from '../../../data/units';
 import { useAgenda } from '../../../data/workshop';
+import { describeClosure } from '../../../i18n/closure';
 import { useFormat } from '../../../i18n/use-format';
 import { Header } from '../../../navigation/Header';
 import type { BoardParams } from '../../../navigation/params/staff';
 import { useChosen } from '../../../navigation/use-chosen';
 import { useGo } from '../../../navigation/use-go';
+import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { SplitView } from '../../../ui/SplitView';
@@ -39,6 +44,8 @@ export function Board({ unitId, params }: BoardProps): ReactElement {
   const isStaff = useUser().role === 'staff';
   const query = useAgenda(unitId, params?.date);
   const unit = useUnit(unitId).data;
+  const format = useFormat();
+  const closures = useClosures(unitId).data ?? [];
   const [status, setStatus] = useState<BookingStatus>();
   const [chosenId, choose] = useChosen(params, 'StaffBooking');
   // Held here, since a card moves to another lane the moment that its action succeeds.
@@ -50,10 +57,12 @@ export function Board({ unitId, params }: BoardProps): ReactElement {
     lane,
     jobs: jobs?.filter((job) => laneOf(job) === lane) ?? [],
   }));
+  const hitIds = new Set(closures.flatMap((closure) => closure.bookings.items.map(({ id }) => id)));
   const renderJob = (job: Job): ReactElement => (
     <JobCard
       job={job}
       boardDate={date}
+      isHitByClosure={hitIds.has(job.id)}
       selected={job.id === chosenId}
       onOpen={choose}
       onSheet={isStaff ? setSheet : undefined}
@@ -70,6 +79,7 @@ export function Board({ unitId, params }: BoardProps): ReactElement {
       onPress={() => go.to('NewBooking')}
     />
   );
+  const zone = unit && format.zone(unit.timezone);
   const toolbar = (
     <Stack gap="sm">
       <Inline justify="space-between">
@@ -77,7 +87,22 @@ export function Board({ unitId, params }: BoardProps): ReactElement {
         {hasColumns && newBooking}
       </Inline>
       <StatusFilter value={status} onChange={setStatus} />
-      {unit && <ZoneNote timezone={unit.timezone} />}
+      {zone ? (
+        <Text preset="caption" ink="muted">
+          {zone}
+        </Text>
+      ) : null}
+      {closuresOn(closures, date ?? '').map((closure) => (
+        <Banner
+          key={closure.id}
+          tone="warning"
+          icon={CalendarOffIcon}
+          message={t('agenda.closed', {
+            when: describeClosure(format, closure),
+            reason: closure.reason,
+          })}
+        />
+      ))}
     </Stack>
   );
   const view = {
@@ -104,13 +129,4 @@ export function Board({ unitId, params }: BoardProps): ReactElement {
       {sheet && <JobSheet {...sheet} onClose={() => setSheet(undefined)} />}
     </>
   );
-}
-
-function ZoneNote({ timezone }: { timezone: string }): ReactElement | null {
-  const zone = useFormat().zone(timezone);
-  return zone ? (
-    <Text preset="caption" ink="muted">
-      {zone}
-    </Text>
-  ) : null;
 }

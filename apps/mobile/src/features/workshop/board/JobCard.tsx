@@ -1,5 +1,6 @@
 import type { Job } from '@kickstand/contract';
 import { isActive } from '@kickstand/domain';
+import CalendarOffIcon from 'lucide-react-native/icons/calendar-off';
 import ClockAlertIcon from 'lucide-react-native/icons/clock-alert';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import PackageIcon from 'lucide-react-native/icons/package';
@@ -22,13 +23,21 @@ import { NextAction } from '../job/NextAction';
 interface JobCardProps {
   job: Job;
   boardDate: string | undefined;
+  isHitByClosure: boolean;
   selected: boolean;
   onOpen: (id: string) => void;
   /** Absent for someone who may only read. */
   onSheet: ((sheet: OpenSheet) => void) | undefined;
 }
 
-export function JobCard({ job, boardDate, selected, onOpen, onSheet }: JobCardProps): ReactElement {
+export function JobCard({
+  job,
+  boardDate,
+  isHitByClosure,
+  selected,
+  onOpen,
+  onSheet,
+}: JobCardProps): ReactElement {
   const { t } = useTranslation(['staff', 'rider']);
   const styles = useStyles();
   const format = useFormat();
@@ -56,6 +65,9 @@ export function JobCard({ job, boardDate, selected, onOpen, onSheet }: JobCardPr
         </View>
         <Inline wrap gap="xs">
           <StatusBadge status={status} />
+          {isHitByClosure && (
+            <Badge tone="danger" icon={CalendarOffIcon} label={t('mark.closed')} />
+          )}
           <JobMarks job={job} boardDate={boardDate} />
         </Inline>
         {expectedReady && isActive(status) && (

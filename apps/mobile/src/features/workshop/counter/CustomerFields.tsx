@@ -11,7 +11,7 @@ import { FieldPair } from '../../../ui/fields/FieldPair';
 import { TextField } from '../../../ui/fields/TextField';
 import { Inline } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { CustomerSearch } from './CustomerSearch';
+import { CustomerSearch, KnownPlate } from './CustomerSearch';
 import { ANOTHER, type CounterForm, chosenMotorcycle, type Picked } from './counter-values';
 
 interface CustomerFieldsProps {
@@ -22,9 +22,9 @@ interface CustomerFieldsProps {
 /** Who it is for, and which motorcycle: someone who is found, or else a guest who is typed in. */
 export function CustomerFields({ form, unitId }: CustomerFieldsProps): ReactElement {
   const { t } = useTranslation(['staff', 'rider']);
-  const [customer, motorcycleId] = useWatch({
+  const [customer, motorcycleId, plate] = useWatch({
     control: form.control,
-    name: ['customer', 'motorcycleId'],
+    name: ['customer', 'motorcycleId', 'plate'],
   });
 
   const pick = (picked: Picked | null, bikeId = ANOTHER): void => {
@@ -113,6 +113,7 @@ export function CustomerFields({ form, unitId }: CustomerFieldsProps): ReactElem
           />
         </FieldPair>
       )}
+      {!customer && <KnownPlate unitId={unitId} plate={plate} onPick={pick} />}
     </>
   );
 }

@@ -2,10 +2,10 @@ import { MAX_PROBLEM_LENGTH, type Unit } from '@kickstand/contract';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { refusalOf } from '../../../data/core/failure';
 import { useApiForm } from '../../../data/core/use-api-form';
 import { useBookAtCounter } from '../../../data/counter';
 import { useUnit } from '../../../data/units';
+import { useFormat } from '../../../i18n/use-format';
 import { useGo } from '../../../navigation/use-go';
 import { toast } from '../../../platform/toast';
 import { Chips } from '../../../ui/Chips';
@@ -37,6 +37,7 @@ function NewBookingForm({ unit }: { unit: Unit }): ReactElement {
   const { t } = useTranslation(['staff', 'rider']);
   const go = useGo();
   const wide = useIsWide();
+  const format = useFormat();
   const form: CounterForm = useApiForm({
     schema: counterFormSchema,
     defaults: blankCounterValues,
@@ -50,16 +51,12 @@ function NewBookingForm({ unit }: { unit: Unit }): ReactElement {
       if (wide) go.tab('Agenda', { id, ...(localDate !== unit.today && { date: localDate }) });
       else go.replace('StaffBooking', { id });
     },
-    onError(error) {
-      if (refusalOf(error)?.code !== 'idempotency_key_reused') return false;
-      toast.info(t('counter.bookedEarlier'));
-      return true;
-    },
   });
-  const [source, customer, motorcycleId] = useWatch({
+  const [source, customer, motorcycleId, slot] = useWatch({
     control: form.control,
-    name: ['source', 'customer', 'motorcycleId'],
+    name: ['source', 'customer', 'motorcycleId', 'startsAt'],
   });
+  const book = slot ? t('counter.bookFor', { when: format.dateTime(slot) }) : t('counter.book');
   const bike = chosenMotorcycle({ customer, motorcycleId });
   const checkMileage = useMileageCheck(bike?.mileageKm ? bike : undefined);
   const sources = (['phone', 'walk_in'] as const).map((value) => ({
@@ -90,12 +87,7 @@ function NewBookingForm({ unit }: { unit: Unit }): ReactElement {
   return (
     <Screen
       width="wide"
-      footer={
-        <SubmitButton
-          form={form}
-          label={t(source === 'phone' ? 'counter.book' : 'counter.takeIn')}
-        />
-      }
+      footer={<SubmitButton form={form} label={source === 'phone' ? book : t('counter.takeIn')} />}
     >
       <Form form={form}>
         <Stack gap="xl" style={wide && { flexDirection: 'row' }}>

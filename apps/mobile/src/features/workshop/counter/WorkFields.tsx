@@ -15,7 +15,6 @@ import { SelectField } from '../../../ui/fields/SelectField';
 import { ToggleField } from '../../../ui/fields/Toggle';
 import { QueryState } from '../../../ui/QueryState';
 import { Bone } from '../../../ui/Skeleton';
-import { Text } from '../../../ui/Text';
 import { useIsWide } from '../../../ui/theme/index';
 import { type DatedSlot, SlotPicker } from '../../../widgets/SlotPicker';
 import type { CounterForm, CounterValues } from './counter-values';
@@ -71,23 +70,15 @@ function SlotField({
   const { t } = useTranslation('staff');
   const format = useFormat();
   const { value, onChange, error } = useField<DatedSlot, CounterValues>({ form, name: 'startsAt' });
-  const chosen = value && (
-    <Text preset="label" ink="accent">
-      {format.dateTime(value)}
-    </Text>
-  );
   return (
-    <FieldFrame
-      label={joined(t('counter.when'), format.zone(unit.timezone))}
-      corner={chosen}
-      error={error}
-    >
+    <FieldFrame label={joined(t('counter.when'), format.zone(unit.timezone))} error={error}>
       <SlotPicker
         compact={!useIsWide()}
         unitId={unit.id}
         work={{ serviceTypeId }}
         value={value}
         onChange={onChange}
+        onLeave={() => onChange(null)}
       />
     </FieldFrame>
   );

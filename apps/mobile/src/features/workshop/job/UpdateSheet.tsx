@@ -1,6 +1,6 @@
-import { MAX_MESSAGE_LENGTH, newUpdateSchema } from '@kickstand/contract';
+import { type BodyOf, MAX_MESSAGE_LENGTH, newUpdateSchema } from '@kickstand/contract';
 import { dateField, invalid, timeField } from '@kickstand/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useBookingWrites } from '../../../data/booking-writes';
@@ -18,34 +18,43 @@ const formSchema = v.object({
   readyDate: dateField,
   expectedReady: v.nullish(timeField),
 });
+type Typed = v.InferOutput<typeof formSchema>;
+
+function readyTimeOf({ readyDate, expectedReady }: Typed): string | null {
+  return expectedReady ? `${readyDate}T${expectedReady}` : null;
+}
+
+/** What was left alone is not sent, since a colleague may have changed it while the sheet was open. */
+function changesOf(typed: Typed, opened: Typed): BodyOf<'postUpdate'> {
+  return {
+    text: typed.text,
+    ...(typed.waitingForParts !== opened.waitingForParts && {
+      waitingForParts: typed.waitingForParts,
+    }),
+    ...(readyTimeOf(typed) !== readyTimeOf(opened) && { expectedReady: readyTimeOf(typed) }),
+  };
+}
 
 export function UpdateSheet(sheet: JobSheetProps): ReactElement {
   const { t } = useTranslation(['staff', 'rider']);
   const { booking, today } = sheet;
   const { postUpdate } = useBookingWrites(booking.id);
+  const [opened] = useState<Typed>({
+    text: '',
+    waitingForParts: booking.waitingForParts,
+    readyDate: booking.expectedReady?.localDate ?? today,
+    expectedReady: booking.expectedReady?.localTime,
+  });
+  const hasTimeForNewDate = ({ readyDate, expectedReady }: Typed): boolean =>
+    readyDate === opened.readyDate || !!expectedReady;
   const form = useApiForm({
     schema: v.pipe(
       formSchema,
-      v.forward(
-        v.check(
-          ({ readyDate, expectedReady }) => readyDate === today || !!expectedReady,
-          invalid('required'),
-        ),
-        ['expectedReady'],
-      ),
+      v.forward(v.check(hasTimeForNewDate, invalid('required')), ['expectedReady']),
     ),
-    defaults: {
-      text: '',
-      waitingForParts: booking.waitingForParts,
-      readyDate: booking.expectedReady?.localDate ?? today,
-      expectedReady: booking.expectedReady?.localTime,
-    },
+    defaults: opened,
     draft: `update:${booking.id}`,
-    save: ({ readyDate, expectedReady, ...update }) =>
-      postUpdate({
-        ...update,
-        expectedReady: expectedReady ? `${readyDate}T${expectedReady}` : undefined,
-      }),
+    save: (typed) => postUpdate(changesOf(typed, opened)),
     onSuccess: sheet.onClose,
   });
   return (

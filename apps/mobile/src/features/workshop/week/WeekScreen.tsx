@@ -67,7 +67,7 @@ function WeekBar({ from, today }: { from: string; today: string }): ReactElement
   const format = useFormat();
   const show = (first: string): void => go.setParams({ from: first === today ? undefined : first });
   return (
-    <Inline gap="xs" wrap>
+    <Inline gap="xs">
       <IconButton
         icon={ChevronLeftIcon}
         label={t('week.previous')}
