@@ -20,7 +20,15 @@ export default defineConfig({
       // React Native libraries ship JSX in .js files.
       moduleTypes: { '.js': 'jsx' },
       checks: { moduleLevelDirective: false },
-      output: { codeSplitting: { groups: [{ name: 'app', tags: ['$initial'] }] } },
+      output: {
+        codeSplitting: {
+          groups: [
+            { name: 'app', tags: ['$initial'] },
+            // The rider's first screen comes as one file, and not as thirty that other screens share.
+            { name: 'garage', test: /GarageScreen/ },
+          ],
+        },
+      },
     },
   },
 });
