@@ -1,19 +1,23 @@
-import { and, eq, sql } from 'drizzle-orm';
-import { prepared } from '../../db/prepared';
+import { eq, sql } from 'drizzle-orm';
+import { batched } from '../../db/batched';
+import { prepared, unplanned } from '../../db/prepared';
 import { sessions, users } from '../../db/schema/accounts';
 import type { Actor } from '../../http/context';
 import type { Services } from '../../services';
 import { verifyAccessToken } from './access-token';
 
-const actorOfSession = prepared((db) =>
+const actorsOfSessions = prepared((db) =>
   db
     .select({ id: users.id, role: users.role, unitId: users.unitId, sessionId: sessions.id })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      and(eq(sessions.id, sql.placeholder('sessionId')), eq(users.id, sql.placeholder('userId'))),
-    )
-    .prepare('actor_of_session'),
+    .where(sql`${sessions.id} = any(${unplanned('sessionIds', 'uuid[]')})`)
+    .prepare('actors_of_sessions'),
+);
+
+const actorOfSession = batched<Actor>(
+  (db, sessionIds) => actorsOfSessions(db).execute({ sessionIds }),
+  (actor) => actor.sessionId,
 );
 
 /** Asks the database every time, so that a sign-out or a new role counts from the next request. */
@@ -25,6 +29,6 @@ export async function authenticate(
   const token = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
   const claims = token && (await verifyAccessToken(services, token, now));
   if (!claims) return undefined;
-  const [actor] = await actorOfSession(services.database.db).execute({ ...claims });
-  return actor;
+  const actor = await actorOfSession(services.database.db, claims.sessionId);
+  return actor?.id === claims.userId ? actor : undefined;
 }

@@ -1,0 +1,36 @@
+import { setImmediate } from 'node:timers/promises';
+import { expect, test } from 'vitest';
+import { batched } from './batched';
+
+const db = {};
+
+test('look-ups made together share a query, and each gets its own row', async () => {
+  const asked = [];
+  const lookUp = batched(async (_, keys) => {
+    asked.push(keys);
+    return ['b', 'a'];
+  }, String);
+  expect(await Promise.all(['a', 'gone', 'b'].map((key) => lookUp(db, key)))).toEqual([
+    'a',
+    undefined,
+    'b',
+  ]);
+  expect(asked).toEqual([['a', 'gone', 'b']]);
+});
+
+test('a look-up never joins a query that has left, nor shares its failure', async () => {
+  const queries = [];
+  const lookUp = batched(
+    () => new Promise((resolve, reject) => queries.push({ resolve, reject })),
+    String,
+  );
+  const early = lookUp(db, 'a');
+  await setImmediate();
+  const late = lookUp(db, 'a');
+  await setImmediate();
+
+  queries[0].reject(new Error('lost'));
+  queries[1].resolve(['a']);
+  await expect(early).rejects.toThrow('lost');
+  expect(await late).toBe('a');
+});
