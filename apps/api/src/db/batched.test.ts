@@ -10,11 +10,8 @@ test('look-ups made together share a query, and each gets its own row', async ()
     asked.push(keys);
     return ['b', 'a'];
   }, String);
-  expect(await Promise.all(['a', 'gone', 'b'].map((key) => lookUp(db, key)))).toEqual([
-    'a',
-    undefined,
-    'b',
-  ]);
+  const rows = await Promise.all(['a', 'gone', 'b', 'a'].map((key) => lookUp(db, key)));
+  expect(rows).toEqual(['a', undefined, 'b', 'a']);
   expect(asked).toEqual([['a', 'gone', 'b']]);
 });
 

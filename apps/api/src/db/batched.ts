@@ -10,22 +10,22 @@ export function batched<Row>(
   read: (db: Db, keys: string[]) => Promise<Row[]>,
   keyOf: (row: Row) => string,
 ): (db: Db, key: string) => Promise<Row | undefined> {
-  const gathering = new WeakMap<Db, { keys: string[]; rows: Promise<Map<string, Row>> }>();
+  const gathering = new WeakMap<Db, { keys: Set<string>; rows: Promise<Map<string, Row>> }>();
 
-  async function readSoon(db: Db, keys: string[]): Promise<Map<string, Row>> {
+  async function readSoon(db: Db, keys: Set<string>): Promise<Map<string, Row>> {
     await setImmediate();
     gathering.delete(db);
-    return new Map((await read(db, keys)).map((row) => [keyOf(row), row]));
+    return new Map((await read(db, [...keys])).map((row) => [keyOf(row), row]));
   }
 
   return async (db, key) => {
     let batch = gathering.get(db);
     if (!batch) {
-      const keys: string[] = [];
+      const keys = new Set<string>();
       batch = { keys, rows: readSoon(db, keys) };
       gathering.set(db, batch);
     }
-    batch.keys.push(key);
+    batch.keys.add(key);
     return (await batch.rows).get(key);
   };
 }

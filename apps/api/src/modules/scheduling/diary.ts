@@ -1,5 +1,6 @@
 import type { WorkshopDay } from '@kickstand/domain/scheduling/slots';
 import { eq, type SQL, sql } from 'drizzle-orm';
+import { batched } from '../../db/batched';
 import type { Db } from '../../db/database';
 import { jsonRows } from '../../db/json-rows';
 import { prepared, unplanned } from '../../db/prepared';
@@ -27,11 +28,14 @@ export interface Diary {
   day(date: string): WorkshopDay;
 }
 
-const first = unplanned('first', 'text');
-const last = unplanned('last', 'text');
+/** Whether a closure covers any part of these local dates. */
+export function closureTouches(first: SQL, last: SQL): SQL {
+  return sql`${closures.to} > ${first} and ${closures.from} <= ${last} || 'T24:00'`;
+}
 
-/** For a prepared query that takes the local dates `first` and `last`. */
-export const closureTouchesDates = sql`${closures.to} > ${first} and ${closures.from} <= ${last} || 'T24:00'`;
+// Each key is a `DiaryQuery` in JSON.
+const wanted = sql`unnest(${unplanned('keys', 'text[]')}) as key cross join json_to_record(key::json)
+  as wanted ("unitId" uuid, first text, last text, "serviceTypeId" uuid, "withoutBookingId" uuid)`;
 
 // A finished job has given its slot and its lift back, so only active ones are read. They travel
 // as whole numbers, since writing them out is most of what this query costs.
@@ -42,13 +46,14 @@ const activeJobs: SQL<Record<string, JobTuple[]> | null> = sql`(${sql`
       ${bookings.durationMinutes}, (${bookings.source} <> 'walk_in')::int]) as jobs
     from ${bookings}
     where ${bookings.unitId} = ${units.id} and ${isActiveStatus(bookings.status)}
-      and ${bookings.localDate} between (select ${first}::date) and (select ${last}::date)
-      and ${bookings.id} is distinct from ${sql.placeholder('withoutBookingId')}
+      and ${bookings.localDate} between wanted.first::date and wanted.last::date
+      and ${bookings.id} is distinct from wanted."withoutBookingId"
     group by ${bookings.localDate}) as days`})`;
 
-const diaryOfUnit = prepared((db) =>
+const diariesOfUnits = prepared((db) =>
   db
     .select({
+      key: sql<string>`key`,
       unit: {
         timezone: units.timezone,
         active: units.active,
@@ -62,24 +67,21 @@ const diaryOfUnit = prepared((db) =>
       service: { durationMinutes: serviceTypes.durationMinutes, active: serviceTypes.active },
       closures: jsonRows(
         { from: closures.from, to: closures.to },
-        sql`${closures} where ${closures.unitId} = ${units.id} and ${closureTouchesDates}`,
+        sql`${closures} where ${closures.unitId} = ${units.id}
+          and ${closureTouches(sql`wanted.first`, sql`wanted.last`)}`,
       ),
       jobs: activeJobs,
     })
-    .from(units)
-    .leftJoin(serviceTypes, eq(serviceTypes.id, sql.placeholder('serviceTypeId')))
-    .where(eq(units.id, sql.placeholder('unitId')))
-    .prepare('diary_of_unit'),
+    .from(wanted)
+    .innerJoin(units, eq(units.id, sql`wanted."unitId"`))
+    .leftJoin(serviceTypes, eq(serviceTypes.id, sql`wanted."serviceTypeId"`))
+    .prepare('diaries_of_units'),
 );
 
-export async function readDiary(db: Db, query: DiaryQuery): Promise<Diary> {
-  const [row] = await diaryOfUnit(db).execute({
-    ...query,
-    serviceTypeId: query.serviceTypeId ?? null,
-    withoutBookingId: query.withoutBookingId ?? null,
-  });
-  const { unit, service, closures, jobs } = found(row);
-  return {
+async function readDiaries(db: Db, keys: string[]): Promise<(Diary & { key: string })[]> {
+  const rows = await diariesOfUnits(db).execute({ keys });
+  return rows.map(({ key, unit, service, closures, jobs }) => ({
+    key,
     unit,
     service: service ?? undefined,
     day: (date) => ({
@@ -92,5 +94,16 @@ export async function readDiary(db: Db, query: DiaryQuery): Promise<Diary> {
         takesSlot: takesSlot === 1,
       })),
     }),
-  };
+  }));
+}
+
+export async function readDiary(db: Db, query: DiaryQuery): Promise<Diary> {
+  return found((await readDiaries(db, [JSON.stringify(query)]))[0]);
+}
+
+const diaryInBatch = batched(readDiaries, ({ key }) => key);
+
+/** For use outside a transaction: requests that arrive together share one query. */
+export async function browseDiary(db: Db, query: DiaryQuery): Promise<Diary> {
+  return found(await diaryInBatch(db, JSON.stringify(query)));
 }

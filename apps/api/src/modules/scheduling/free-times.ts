@@ -10,7 +10,7 @@ import {
 import type { Context, Handler, Input } from '../../http/context';
 import { found } from '../../http/problem';
 import { readVisibleBooking } from '../bookings/access';
-import { type Diary, type DiaryQuery, readDiary } from './diary';
+import { browseDiary, type Diary, type DiaryQuery } from './diary';
 
 type WantedWork = Input<'getAvailability'>['query'];
 
@@ -22,7 +22,11 @@ interface Offer {
 async function readOffer(ctx: Context, range: DiaryQuery, wanted: WantedWork): Promise<Offer> {
   const moving = wanted.bookingId ? await readVisibleBooking(ctx, wanted.bookingId) : undefined;
   const serviceTypeId = moving ? undefined : wanted.serviceTypeId;
-  const diary = await readDiary(ctx.db, { ...range, serviceTypeId, withoutBookingId: moving?.id });
+  const diary = await browseDiary(ctx.db, {
+    ...range,
+    serviceTypeId,
+    withoutBookingId: moving?.id,
+  });
   const { unit } = diary;
   const service = serviceTypeId ? { id: serviceTypeId, ...found(diary.service) } : undefined;
   const isOpen = unit.active && (!service || offersService(unit, service));

@@ -3,12 +3,12 @@ import { closuresOn } from '@kickstand/domain/closure';
 import { loadOf } from '@kickstand/domain/scheduling/load';
 import { wallClock } from '@kickstand/domain/scheduling/zone';
 import { sql } from 'drizzle-orm';
-import { prepared } from '../../db/prepared';
+import { prepared, unplanned } from '../../db/prepared';
 import { bookings } from '../../db/schema/bookings';
 import { closures } from '../../db/schema/units';
 import type { Handler } from '../../http/context';
 import { dayPlanOf } from '../scheduling/day-plans';
-import { closureTouchesDates } from '../scheduling/diary';
+import { closureTouches } from '../scheduling/diary';
 import { ownUnitId, readUnit } from '../units/read';
 
 const [unitId, first, last] = ['unitId', 'first', 'last'].map((name) => sql.placeholder(name));
@@ -34,7 +34,8 @@ const closuresOfWeek = prepared((db) =>
   db
     .select()
     .from(closures)
-    .where(sql`${closures.unitId} = ${unitId} and ${closureTouchesDates}`)
+    .where(sql`${closures.unitId} = ${unitId}
+        and ${closureTouches(unplanned('first', 'text'), unplanned('last', 'text'))}`)
     .orderBy(closures.from)
     .prepare('closures_of_week'),
 );
