@@ -43,6 +43,9 @@ function readParams(c: HonoContext): Record<string, string> {
 }
 
 async function limitBody(c: HonoContext, maxSize: number): Promise<void> {
+  // Hono's check wraps the body in a stream, which costs more than all the rest of reading it.
+  if (Number(c.req.header('content-length')) <= maxSize && !c.req.header('transfer-encoding'))
+    return;
   const onError = (): never => {
     const limit = maxSize < 2 ** 20 ? `${maxSize / 2 ** 10} kB` : `${maxSize / 2 ** 20} MB`;
     throw new Problem(413, 'body_too_large', { values: { limit } });
