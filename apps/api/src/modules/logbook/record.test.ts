@@ -3,7 +3,7 @@ import { motorcycles } from '../../db/schema/motorcycles';
 import { test } from '../../testing/api';
 import { garage } from '../../testing/logbook';
 
-test('a buyer sees who recorded each row and the plate of the day, and nothing private', async ({
+test('a buyer sees who recorded each row and the plate of the day, no lowered mileage and nothing private', async ({
   make,
   nobody,
   db,
@@ -15,7 +15,7 @@ test('a buyer sees who recorded each row and the plate of the day, and nothing p
     { rider, bike, problem: 'Rattles' },
     { workDone: 'Oil and filter, agreed with Rita for €89', totalMinor: 8900 },
   );
-  await db.update(motorcycles).set({ plate: 'NEW9Z99', model: 'Street 900' });
+  await db.update(motorcycles).set({ plate: 'NEW9Z99', model: 'Street 900', mileageKm: 5000 });
   const { token } = (await rider.api.createRecordLink({ params })).body;
 
   expect((await nobody.getSharedRecord({ params: { token } })).body).toEqual({
@@ -54,14 +54,17 @@ test('the rider previews the very words that a buyer gets, with what is private 
   make,
   nobody,
 }) => {
-  const { rider, params, add } = await garage(make, { model: 'Rita’s Street 300' });
+  const { rider, params, add } = await garage(make, {
+    model: 'Rita’s Street 300',
+    colour: 'Red, Rita 912345678',
+  });
   await add({ description: 'Chain kit €139, call Moreira on 912 345 678' });
   const { link: _, ...preview } = (await rider.api.getServiceRecord({ params })).body;
   const { token } = (await rider.api.createRecordLink({ params })).body;
 
   expect((await nobody.getSharedRecord({ params: { token } })).body).toEqual(preview);
   expect(preview).toMatchObject({
-    motorcycle: { model: '•••’s Street 300' },
+    motorcycle: { model: '•••’s Street 300', colour: 'Red, •••' },
     items: [{ description: 'Chain kit •••, call ••• on •••' }],
   });
 });

@@ -40,7 +40,13 @@ async function recordOf(db: Db, bike: MotorcycleRow): Promise<ServiceRecord> {
     items.push({ ...line, description, model: line.model && mask.model(line.model) });
     if (items.length % ROWS_PER_TURN === 0) await setImmediate();
   }
-  return { motorcycle: { ...bike, model: mask.model(bike.model) }, items };
+  // The owner can lower the motorcycle's mileage, but not what a workshop saw.
+  const mileageKm = lines.reduce(
+    (most, line) => (line.source === 'workshop' ? Math.max(most, line.mileageKm ?? 0) : most),
+    bike.mileageKm,
+  );
+  const colour = bike.colour && mask.description(bike.colour);
+  return { motorcycle: { ...bike, model: mask.model(bike.model), colour, mileageKm }, items };
 }
 
 export const getServiceRecord: Handler<'getServiceRecord'> = async (
