@@ -75,6 +75,8 @@ test('a rider goes from a spreadsheet through a due notice to a booking', async 
   await chooseFile(page, 'Choose file', exported);
   await expect(shown(page, '3 rows skipped')).toBeVisible();
   await expect(shown(page, 'This file holds nothing new.')).toBeVisible();
+  await expect(shown(page, 'Line 4 · Pneu traseiro')).toBeVisible();
+  await expect(shown(page, 'Columns that are not imported: Recorded by.')).toBeVisible();
   await button(page, 'Adjust').click();
   await expectAccessible(page, 'import-adjust');
 

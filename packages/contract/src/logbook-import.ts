@@ -62,13 +62,19 @@ export const importReportSchema = v.object({
       ]).entries,
     }),
   ),
-  skipped: v.array(v.object({ line: v.number(), reason: v.picklist(SKIP_REASONS) })),
+  skipped: v.array(
+    v.object({ line: v.number(), reason: v.picklist(SKIP_REASONS), text: v.string() }),
+  ),
   sectionsLeftOut: v.array(v.string()),
+  /** Places in `columns` that hold something and are not read. */
+  columnsLeftOut: v.array(v.number()),
   /** The motorcycle's mileage afterwards, if the file raises it. */
   newMileageKm: v.nullable(v.number()),
   columns: v.array(v.object({ heading: v.string(), example: v.string() })),
   mapping: v.object(v.entriesFromList(IMPORT_FIELDS, v.nullable(v.number()))),
   dateOrder: v.nullable(v.picklist(DATE_ORDERS)),
+  /** The orders that the file's dates allow a choice between. */
+  dateOrders: v.array(v.picklist(DATE_ORDERS)),
   decimalMark: v.nullable(v.picklist(DECIMAL_MARKS)),
   distanceUnit: v.picklist(DISTANCE_UNITS),
   currency: v.string(),

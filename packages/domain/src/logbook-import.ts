@@ -16,7 +16,7 @@ export type ImportField = (typeof IMPORT_FIELDS)[number];
 /** The column that holds each field, counted from 0. */
 export type ColumnMapping = Record<ImportField, number | null>;
 
-export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 export const DECIMAL_MARKS = ['point', 'comma'] as const;

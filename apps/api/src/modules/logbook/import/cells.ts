@@ -17,7 +17,17 @@ export interface Cells {
 
 /** What people and spreadsheets put where they have no figure. */
 const NO_VALUE = /^([-–—?]+|#?n\/?a|null|none|nan|[^\d\s]{1,3}\s*-)$/i;
-const TOTAL = /^((grand|sub) ?)?(totals?|totais|sum|soma)( geral)?$/;
+const TOTAL = /\b((sub)?(totals?|totais)|sum|soma)\b/;
+/** With any other word, as in `Total rebuild`, the row may be work that lacks its date. */
+const BESIDE_A_TOTAL =
+  /\b(grand|sub|geral|costs?|custos?|valor|spent|paid|gastos?|pago|year|ano|anual|to date|so far|for|of|the|in|em|de|do|no|\d{4})\b/g;
+
+/** In a column without a heading, a remark is harmless, but `25` may be the end of `139,25`. */
+function overflows({ cells, width }: Row, { headings }: Table): boolean {
+  const named = headings.findLastIndex(Boolean) + 1 || headings.length;
+  if (cells.length <= named) return false;
+  return width > headings.length || /^\d{1,3}(\.\d+)?( ?\p{Sc})?$/u.test(cells[named] ?? '');
+}
 
 export function readCells(row: Row, table: Table, mapping: ColumnMapping, thisYear: number): Cells {
   const cell = (field: ImportField): string => row.cells[mapping[field] ?? -1] ?? '';
@@ -34,7 +44,7 @@ export function readCells(row: Row, table: Table, mapping: ColumnMapping, thisYe
   return {
     line: row.line,
     text,
-    overflows: row.cells.length > table.headings.length,
+    overflows: overflows(row, table),
     date: readDate(text.date, thisYear),
     mileage: readFigure(text.mileage),
     cost: readFigure(text.cost),
@@ -47,9 +57,10 @@ export function isNotAnEntry({ cells }: Row, table: Table, mapping: ColumnMappin
   const date = cells[mapping.date ?? -1] ?? '';
   if (first.startsWith('#') && !/\d/.test(date)) return true;
   if (cells.length === 1) return mapping.description !== 0;
-  if (/\d/.test(date)) return false;
-  return (
-    cells.every((cell, column) => cell === table.headings[column]) ||
-    TOTAL.test(plainWords(cells.find(Boolean) ?? ''))
-  );
+  if (/\d/.test(date)) return TOTAL.test(date.toLowerCase());
+  const work = cells[mapping.description ?? -1] || cells[mapping.service ?? -1];
+  const label = plainWords(date || work || '');
+  if (!date && !work) return true;
+  if (cells.every((cell, column) => cell === table.headings[column])) return true;
+  return TOTAL.test(label) && !label.replace(TOTAL, '').replace(BESIDE_A_TOTAL, '').trim();
 }

@@ -49,8 +49,27 @@ export function currencyNamed(label: string, usual: string): string | undefined 
   return NAMES[text] ?? signs.wide.get(text) ?? (sharing.length === 1 ? sharing[0] : undefined);
 }
 
-/** `Cost (EUR)`, `Valor R$`. Only the end counts, since `All costs` is not about Albanian lek. */
+const SIGN = /(?:(?<!\p{Lu})\p{Lu}{1,2}|\br)?\p{Sc}/gu;
+/** Many other codes are also words: `All costs` is not about Albanian lek. */
+const PLAIN_NAME = /(?<![a-z])(?:eur|usd|gbp|brl|chf|cad|aud|nzd|euros|reais)(?![a-z])/gi;
+const LAST_WORD = /(?<=[\s_([])(?!real$)[\p{L}.]{1,4}(?=[)\]]?$)/iu;
+
+/** The one currency that a text, such as a title, plainly names. */
+export function currencyIn(text: string, usual: string): string | undefined {
+  const labels = text.match(PLAIN_NAME) ?? text.match(SIGN) ?? [];
+  const [only, other] = new Set([...new Set(labels)].map((label) => currencyNamed(label, usual)));
+  return other ? undefined : only;
+}
+
+/** At a heading's end any code will do: `Cost (PLN)`. */
 export function currencyInHeading(heading: string, usual: string): string | undefined {
-  const label = /[\s_([]([^\s_([)\]]+)[)\]]?$/.exec(heading)?.[1];
-  return label && currencyNamed(label, usual);
+  const last = LAST_WORD.exec(heading)?.[0];
+  return (last && currencyNamed(last, usual)) ?? currencyIn(heading, usual);
+}
+
+export function withoutCurrency(heading: string): string {
+  return heading
+    .replace(SIGN, '')
+    .replace(PLAIN_NAME, '')
+    .replace(LAST_WORD, (word) => (CODES.has(word) ? '' : word));
 }

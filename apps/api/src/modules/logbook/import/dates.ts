@@ -1,3 +1,4 @@
+import { FIRST_MODEL_YEAR } from '@kickstand/domain';
 import type { DateOrder } from '@kickstand/domain/logbook-import';
 import { plainWords } from '../words';
 
@@ -68,24 +69,50 @@ function readUnambiguous(text: string, thisYear: number): string | undefined {
 export function readDate(cell: string, thisYear: number): DateReadings {
   if (cell.length > LONGEST_DATE) return {};
   const text = cell.replace(TIME_OF_DAY, '');
-  const [, first, second, digits] = YEAR_LAST.exec(text) ?? [];
+  const [, first = '', second, digits] = YEAR_LAST.exec(text) ?? [];
   if (!digits) {
     const date = readUnambiguous(text, thisYear);
-    return { dayFirst: date, monthFirst: date };
+    return { dayFirst: date, monthFirst: date, yearFirst: date };
   }
   const year = fullYear(digits, thisYear);
+  const leadingYear = first.length === 2 && digits.length === 2 ? fullYear(first, thisYear) : 0;
+  const mayLead = leadingYear >= FIRST_MODEL_YEAR && leadingYear <= thisYear;
   return {
     dayFirst: isoDate(year, Number(second), Number(first)),
     monthFirst: isoDate(year, Number(first), Number(second)),
+    yearFirst: mayLead ? isoDate(leadingYear, Number(second), Number(digits)) : undefined,
   };
 }
 
-export function isDate({ dayFirst, monthFirst }: DateReadings): boolean {
+function isDate({ dayFirst, monthFirst }: DateReadings): boolean {
   return Boolean(dayFirst ?? monthFirst);
+}
+
+/** In any year; a bare number, which might be a spreadsheet's date, does not count. */
+export function looksLikeDate(cell: string): boolean {
+  return /\D/.test(cell) && isDate(readDate(cell, 2100));
 }
 
 export function dependsOnOrder({ dayFirst, monthFirst }: DateReadings): boolean {
   return Boolean(dayFirst && monthFirst) && dayFirst !== monthFirst;
+}
+
+export function changesWithYearFirst({ dayFirst, yearFirst }: DateReadings): boolean {
+  return Boolean(yearFirst) && yearFirst !== dayFirst;
+}
+
+/** The orders to offer: the year first only if every date could be read so. */
+export function possibleOrders(dates: readonly DateReadings[]): DateOrder[] {
+  const yearMayLead =
+    dates.some(changesWithYearFirst) && dates.every((date) => date.yearFirst || !isDate(date));
+  return yearMayLead ? ['dayFirst', 'monthFirst', 'yearFirst'] : ['dayFirst', 'monthFirst'];
+}
+
+/** Whether, in this order, the dates run oldest first or newest first. */
+export function runInSequence(dates: readonly DateReadings[], order: DateOrder): boolean {
+  const days = dates.flatMap((date) => date[order] ?? []);
+  const sorted = days.toSorted().join();
+  return sorted === days.join() || sorted === days.toReversed().join();
 }
 
 /** The order that a file's own dates prove, as 23/09 does, unless they prove both. */

@@ -17,6 +17,7 @@ export interface LoggedLine extends Facts {
 export interface Skipped {
   readonly line: number;
   readonly reason: SkipReason;
+  readonly text: string;
 }
 
 export function fingerprint({ date, mileageKm, description, costMinor }: Facts): string {
@@ -57,10 +58,10 @@ export function separateKnown(
   const fresh: ReadEntry[] = [];
   const skipped: Skipped[] = [];
   for (const entry of entries) {
-    if (own.get(fingerprint(entry))?.pop())
-      skipped.push({ line: entry.line, reason: 'alreadyLogged' });
+    const row = { line: entry.line, text: entry.description };
+    if (own.get(fingerprint(entry))?.pop()) skipped.push({ ...row, reason: 'alreadyLogged' });
     else if (visits.get(entry.date)?.some((visit) => isSameVisit(entry, visit)))
-      skipped.push({ line: entry.line, reason: 'workshopVisit' });
+      skipped.push({ ...row, reason: 'workshopVisit' });
     else fresh.push(entry);
   }
   return { fresh, skipped };

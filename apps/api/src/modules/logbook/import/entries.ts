@@ -8,11 +8,11 @@ import {
 import { type Entry, entrySchema } from '@kickstand/domain/logbook';
 import type { ImportField } from '@kickstand/domain/logbook-import';
 import * as v from 'valibot';
-import { plainWords } from '../words';
 import type { Cells } from './cells';
 import type { Background, Conventions } from './conventions';
 import { currencyNamed } from './currencies';
-import { odometerValue, unitNamedIn } from './odometer';
+import { odometerValue, seemsInThousands, unitNamedIn } from './odometer';
+import { serviceFinder } from './services';
 
 export interface RowProblem extends Message {
   readonly line: number;
@@ -51,10 +51,11 @@ function mileageOf(
   if (!text.mileage) return null;
   const unit = mileage?.label ? unitNamedIn(mileage.label) : conventions.distanceUnit;
   if (!mileage || !unit) return refuse('mileage', 'import_bad_number');
-  const value = odometerValue(mileage, conventions.odometerMarks);
-  return value === undefined
-    ? refuse('mileage', 'import_unclear_mileage')
-    : toKilometres(value, unit);
+  const { odometer } = conventions;
+  const value = odometerValue(mileage, odometer.decimalMarks);
+  if (value === undefined) return refuse('mileage', 'import_unclear_mileage');
+  if (seemsInThousands(value, odometer)) return refuse('mileage', 'import_short_mileage');
+  return toKilometres(value, unit);
 }
 
 function currencyOf(
@@ -87,17 +88,6 @@ function costOf(
   const amount = values[conventions.decimalMark ?? 'point'] ?? values.point ?? values.comma ?? 0;
   // Rounded twice, or 1.005 would be 100.49999 cents and so go down.
   return Math.round(Number((amount * 10 ** currencyDecimals(currency)).toFixed(4)));
-}
-
-/** Finds the service type that a row names, preferring the longest name. */
-function serviceFinder(types: Background['serviceTypes']): (text: string) => string | null {
-  const names = types
-    .map(({ id, name }) => ({ id, words: ` ${plainWords(name)} ` }))
-    .sort((a, b) => b.words.length - a.words.length);
-  return (text) => {
-    const words = ` ${plainWords(text)} `;
-    return names.find((name) => words.includes(name.words))?.id ?? null;
-  };
 }
 
 /** Turns rows into entries, held to the same rules as one that is typed. */

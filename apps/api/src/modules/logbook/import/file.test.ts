@@ -147,11 +147,97 @@ describe('values as people write them', () => {
     const file = read(
       'Date,Work,Cost\n2021\n2021-09-23,Oil,5\nDate,Work,Cost\n,Total,5\n# saved by me',
     );
-    expect([file.entries.length, file.otherLines, file.problems]).toEqual([1, [2, 4, 5, 6], []]);
+    expect([file.entries.length, file.otherRows.map((row) => row.line), file.problems]).toEqual([
+      1,
+      [2, 4, 5, 6],
+      [],
+    ]);
+  });
+});
+
+describe('a spreadsheet of the rider’s own', () => {
+  test.each([
+    ['Date;Work;Total km;Cost', '2024-03-15;Oil;12300;54.90'],
+    ['Date;Work;Total (km);Price', '2024-03-15;Oil;12300;54.90'],
+    ['Item;Data;Serviço;KM atual;Valor gasto', 'Motor;2024-03-15;Oil;12.300;54,90'],
+    ['Job #;Date;Task;Km;Cost', '1;2024-03-15;Oil;12300;54.90'],
+    ['Date;Work;Km;Cost;;', '2024-03-15;Oil;12300;54.90;;ask Bob'],
+    ['Date;Work;Km;Cost', '# Service\n2024-03-15;Oil;12300;54.90'],
+  ])('under %s the right columns are read', (headings, row) => {
+    expect(read(`${headings}\n${row}`)).toMatchObject({
+      questions: [],
+      entries: [{ description: 'Oil', mileageKm: 12_300, costMinor: 5490 }],
+    });
+  });
+
+  test('half a cost is not taken for a remark in the margin', () => {
+    expect(wrong(read('Date,Work,Km,Cost,\n2024-03-15,Oil,900,139,25'))).toEqual([
+      '2 null import_extra_cells',
+    ]);
+  });
+
+  test.each([
+    ['Date;Work;£ Cost', 'GBP'],
+    ['Date;Work;Cost£', 'GBP'],
+    ['Date;Work;Cost (£ inc VAT)', 'GBP'],
+    ['Date;Work;CAD $ total', 'CAD'],
+    ['Date;Work;Cost PLN', 'PLN'],
+    ['Gastos da moto em R$\nData;Serviço;Valor', 'BRL'],
+    ['ALL ABOUT MY TOP BIKE\nDate;Work;Cost', 'EUR'],
+  ])('%j is in %s', (top, currency) => {
+    expect(read(`${top}\n2024-03-15;Oil;54`).entries).toMatchObject([{ currency }]);
+  });
+
+  test('totals are set aside however they are labelled, and work without a date is not', () => {
+    const totals = [',,5', 'Total 2024,,5', ',Total gasto,5', 'Total cost,,5', ',Valor total:,5'];
+    const file = read(['Date,Work,Cost', ',Total rebuild,900', ...totals].join('\n'));
+    expect([file.otherRows.length, wrong(file)]).toEqual([5, ['2 date required']]);
+  });
+
+  test('readings in thousands are refused, and tenths are not', () => {
+    const short = ['2 mileage import_short_mileage'];
+    expect(wrong(oneRow({ km: '15.85' }))).toEqual(short);
+    expect(wrong(read('Date,Work,Odometer (1000 km)\n2024-03-15,Oil,12'))).toEqual(short);
+    expect(wrong(read('Date,Work,Km\n2024-01-15,Mirror,12.5\n2024-03-15,Oil,998.2'))).toEqual([]);
+  });
+
+  test('0 is a reading only until the motorcycle has run', () => {
+    const file = read('Date,Work,Km\n2024-01-15,New,0\n2024-02-15,Oil,900\n2024-03-15,Bulb,0');
+    expect(file.entries.map((entry) => entry.mileageKm)).toEqual([0, 900, null]);
   });
 });
 
 describe('what a file leaves open is asked', () => {
+  test.each([
+    ['Km,Cost,Total', '12300,5,379', ['columns 1 cost']],
+    ['Km,Parts cost,Labour cost', '12300,30,25', ['columns 1 cost']],
+    ['Clock,Spent', '12300,54', ['columns 1 mileage, cost']],
+    ['Odometer at service,Km,Cost', '12300,6000,5', ['columns 1 mileage']],
+    ['No,Km,Next km,Shop', '1,12300,18300,Moto 24', []],
+    ['Odometer,Tags,extrafield_Invoice', '12300,2024,881', []],
+  ])('which of %s to read, if any is in doubt', (headings, cells, questions) => {
+    expect(asked(read(`Date,Work,${headings}\n2024-03-15,Oil,${cells}`))).toEqual(questions);
+  });
+
+  test('whether the year comes first', () => {
+    const dated = (...dates) => `Date,Work\n${dates.map((date) => `${date},Oil\n`).join('')}`;
+    expect(asked(read(dated('21-09-23')))).toEqual(['dateOrder 2 21-09-23']);
+    expect(asked(read(dated('21/09/23', '22/03/04', '23/05/16')))).toHaveLength(1);
+    expect(asked(read(dated('23/09/21', '04/03/22', '16/05/23')))).toEqual([]);
+    expect(read(dated('21-09-23'), { dateOrder: 'yearFirst' }).entries[0].date).toBe('2021-09-23');
+  });
+
+  test.each([
+    ['54.90', '1.200', 'comma'],
+    ['54,90 €', '£1,200', 'point'],
+  ])('whether, beside %s, %s is over a thousand', (small, large, decimalMark) => {
+    const text = `Date;Work;Cost\n2024-03-15;Oil;${small}\n2024-09-20;Tyres;${large}`;
+    expect(asked(read(text))).toEqual([`decimalMark 3 ${large}`]);
+    expect(read(text, { decimalMark }).entries.map((row) => row.costMinor)).toEqual([
+      5490, 120_000,
+    ]);
+  });
+
   test('whether day or month comes first', () => {
     const text = 'Date,Description\n03/04/2024,Oil\n05/06/2024,Tyre';
     expect(asked(read(text))).toEqual(['dateOrder 2 03/04/2024']);
@@ -175,6 +261,7 @@ describe('what a file leaves open is asked', () => {
     expect(asked(read(text))).toEqual([]);
     expect(asked(read(text, {}, { readings }))).toEqual(['distanceUnit 2 7000']);
     expect(asked(read(`${text}\n2025-02-01,Tyre,7100 mi`))).toEqual(['distanceUnit 2 7000']);
+    expect(asked(read(`${text}\n2025-02-01,8000 mile service,7900`))).toHaveLength(1);
     expect(asked(read(`All in miles\n${text}`))).toEqual(['distanceUnit 3 7000']);
     expect(read(text, { distanceUnit: 'mi' }, { readings })).toMatchObject({
       questions: [],
@@ -226,6 +313,7 @@ test('each problem is listed with its line', () => {
     '6 date required',
     '6 cost import_bad_number',
     '6 mileage mileage_range',
+    '7 mileage import_short_mileage',
     '8 mileage import_unclear_mileage',
   ]);
 });
@@ -235,6 +323,8 @@ test.each([
   ['import_empty', 'Date,Description\n,,\n'],
   ['import_not_csv', 'PK\x03\x04\0\0'],
   ['import_broken_quotes', 'Date,Description\n2021-01-01,"Oil\n2021-01-02,"Tyre"\n'],
+  ['import_stray_quotes', 'Date,Work,Notes\n2021-01-01,Oil,"\n2021-01-02,Oil,"\n'],
+  ['import_stray_quotes', 'Work;Date\nOil;2021-01-01\n";2021-01-02\n";2021-01-03'],
   ['import_no_services', '##Refuelling\nDate,Fuel\n2021-01-01,Petrol'],
   ['import_too_wide', 'a,'.repeat(101)],
 ])('a file is refused as %s', (code, text) => {
@@ -251,7 +341,7 @@ test('however a spreadsheet saves a history, it reads the same or asks', () => {
       fc.nat(500_000),
       fc.nat(5000).map((whole) => whole * 100),
     ),
-    mileageKm: fc.nat(200_000),
+    mileageKm: fc.integer({ min: 1, max: 200_000 }),
   });
   const style = fc.record({
     locale: fc.constantFrom('en-US', 'en-GB', 'pt-BR'),

@@ -1,13 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import {
-  type ColumnMapping,
-  IMPORT_FIELDS,
-  type ImportEncoding,
-  type ImportField,
-} from '@kickstand/domain/logbook-import';
-import { Problem } from '../../../http/problem';
+import type { ColumnMapping, ImportEncoding } from '@kickstand/domain/logbook-import';
 import { isNotAnEntry, readCells } from './cells';
-import { matchColumns } from './columns';
+import { mapColumns } from './columns';
 import {
   type Answers,
   type Background,
@@ -16,7 +10,9 @@ import {
   settleConventions,
 } from './conventions';
 import { type ReadEntry, type RowProblem, readEntries } from './entries';
+import type { Row } from './rows';
 import { readTable, type Table } from './table';
+import { withoutBlankZeros } from './zeros';
 
 export interface ImportOptions extends Answers {
   readonly encoding?: ImportEncoding;
@@ -31,8 +27,8 @@ export interface LogbookFile {
   readonly questions: readonly Question[];
   readonly entries: readonly ReadEntry[];
   readonly problems: readonly RowProblem[];
-  /** The lines of totals and remarks. */
-  readonly otherLines: readonly number[];
+  /** Totals and remarks. */
+  readonly otherRows: readonly Row[];
 }
 
 const UNDECODED = '\uFFFD';
@@ -41,28 +37,9 @@ function encodingQuestion(table: Table): Question | undefined {
   const rows = [{ line: table.headingsLine, cells: table.headings }, ...table.rows];
   for (const { line, cells } of rows) {
     const value = cells.find((cell) => cell.includes(UNDECODED));
-    if (value) return { kind: 'encoding', line, value };
+    if (value) return { kind: 'encoding', code: 'import_ask_encoding', line, value };
   }
   return undefined;
-}
-
-function mapColumns(
-  table: Table,
-  chosen: Partial<ColumnMapping>,
-): { mapping: ColumnMapping; open: ImportField[] } {
-  const matched = matchColumns(table.headings);
-  const mapping = { ...matched.mapping };
-  const taken = Object.values(chosen);
-  for (const field of IMPORT_FIELDS) {
-    const column = chosen[field];
-    if ((column ?? -1) >= table.headings.length)
-      throw new Problem(400, 'import_no_such_column', { values: { column: column ?? 0 } });
-    if (column !== undefined) mapping[field] = column;
-    else if (taken.includes(mapping[field])) mapping[field] = null;
-  }
-  const missing = (['date', 'description'] as const).filter((field) => mapping[field] === null);
-  const contested = matched.contested.filter((field) => chosen[field] === undefined);
-  return { mapping, open: [...new Set([...missing, ...contested])] };
 }
 
 /** Reads a rider's CSV file. While it has questions, its entries are only provisional. */
@@ -81,15 +58,29 @@ export function readLogbookFile(
   const { conventions, questions } = settleConventions(rows, table, mapping, options, background);
 
   if (open.length > 0)
-    questions.unshift({ kind: 'columns', line: table.headingsLine, value: open.join(', ') });
+    questions.unshift({
+      kind: 'columns',
+      code: 'import_ask_columns',
+      line: table.headingsLine,
+      value: open.join(', '),
+    });
   const garbled = options.encoding ? undefined : encodingQuestion(table);
   if (garbled) questions.unshift(garbled);
+  const { entries, problems } = readEntries(
+    rows,
+    conventions,
+    background,
+    mapping.service !== null,
+  );
+  // Our own export leaves a missing reading empty, so its zeros were typed.
+  const isOwnExport = table.headings.includes('Recorded by');
   return {
     table,
     mapping,
     conventions,
     questions,
-    ...readEntries(rows, conventions, background, mapping.service !== null),
-    otherLines: [...others].map((row) => row.line),
+    entries: isOwnExport ? entries : withoutBlankZeros(entries, background.readings),
+    problems,
+    otherRows: [...others],
   };
 }

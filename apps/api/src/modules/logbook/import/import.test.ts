@@ -76,7 +76,10 @@ test("a row that matches a workshop visit is skipped, and none becomes the works
     'Date,Description,Odometer,Recorded by\n2027-03-08,Service,8500,workshop\n2027-03-08,oil change,,\n2027-03-01,Oil change,8300,workshop',
   );
 
-  expect(reply.body.skipped).toEqual([2, 3].map((line) => ({ line, reason: 'workshopVisit' })));
+  expect(reply.body.skipped).toEqual([
+    { line: 2, reason: 'workshopVisit', text: 'Service' },
+    { line: 3, reason: 'workshopVisit', text: 'oil change' },
+  ]);
   expect((await mine.lines()).map((line) => line.source)).toEqual(['workshop', 'rider']);
 });
 
@@ -84,7 +87,8 @@ test('the rider maps columns by number, or leaves one out', async ({ make }) => 
   const mine = await garage(make);
   const file = 'Tag;Arbeit;Cost\n2024-01-01;Öl;cheap';
   expect((await send(mine, file, { dateColumn: 3 })).body.code).toBe('import_no_such_column');
-  await send(mine, file, { dateColumn: 0, descriptionColumn: 1, costColumn: -1 });
+  const reply = await send(mine, file, { dateColumn: 0, descriptionColumn: 1, costColumn: -1 });
+  expect(reply.body.columnsLeftOut).toEqual([2]);
   expect(await mine.lines()).toMatchObject([{ description: 'Öl', costMinor: null }]);
 });
 

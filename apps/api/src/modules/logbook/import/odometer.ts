@@ -16,9 +16,34 @@ export function unitNamedIn(text: string): DistanceUnit | undefined {
   return km ? 'km' : 'mi';
 }
 
-/** The marks that a column of readings uses for tenths, as Drivvo's 40265.0 does. */
-export function decimalMarksUsed(column: readonly Figure[]): Set<DecimalMark | undefined> {
-  return new Set(column.filter((figure) => figure.hasFraction).map(requiredMark));
+/** How a column writes its readings. */
+export interface OdometerStyle {
+  /** The marks that it uses for tenths, as Drivvo's 40265.0 does. */
+  readonly decimalMarks: ReadonlySet<DecimalMark | undefined>;
+  /** Some reading has decimals and is too large to be a count of thousands. */
+  readonly showsTenths: boolean;
+  readonly headedThousands: boolean;
+}
+
+const THOUSANDS = /\b(x?1?000s?|mil|milhares|thousands?)(\b|km)/;
+/** Few motorcycles pass 300,000 km. */
+const MOST_THOUSANDS = 300;
+
+export function odometerStyle(heading: string, column: readonly Figure[]): OdometerStyle {
+  const fractions = column.filter((figure) => figure.hasFraction);
+  return {
+    decimalMarks: new Set(fractions.map(requiredMark)),
+    showsTenths: fractions.some(
+      ({ values }) => (values.point ?? values.comma ?? 0) > MOST_THOUSANDS,
+    ),
+    headedThousands: THOUSANDS.test(plainWords(heading)),
+  };
+}
+
+/** 12.3 is what a spreadsheet makes of 12.300, and how some riders write it. */
+export function seemsInThousands(value: number, style: OdometerStyle): boolean {
+  if (value === 0 || value > MOST_THOUSANDS) return false;
+  return style.headedThousands || !(Number.isInteger(value) || style.showsTenths);
 }
 
 /**

@@ -1,6 +1,7 @@
 import type { ImportReport } from '@kickstand/contract';
 import { Problem } from '../../../http/problem';
 import { higherReading, type Ridden } from '../readings';
+import { unusedColumns } from './columns';
 import type { Skipped } from './duplicates';
 import type { ReadEntry } from './entries';
 import type { LogbookFile } from './file';
@@ -22,7 +23,11 @@ export function toReport(file: LogbookFile, bike: Ridden, outcome: Outcome): Imp
   const { table, conventions } = file;
   const skipped = [
     ...outcome.skipped,
-    ...file.otherLines.map((line) => ({ line, reason: 'notAnEntry' as const })),
+    ...file.otherRows.map(({ line, cells }) => ({
+      line,
+      reason: 'notAnEntry' as const,
+      text: cells.filter(Boolean).join(' · '),
+    })),
   ];
   return {
     ...conventions,
@@ -32,13 +37,15 @@ export function toReport(file: LogbookFile, bike: Ridden, outcome: Outcome): Imp
       skipped: skipped.length,
       problems: file.problems.length,
     },
-    questions: file.questions.map((question) =>
-      quoted({ ...question, code: `import_ask_${question.kind}` as const }),
-    ),
+    questions: file.questions.map(quoted),
     problems: file.problems.slice(0, LISTED).map(quoted),
     entries: outcome.fresh.slice(0, LISTED),
-    skipped: skipped.sort((a, b) => a.line - b.line).slice(0, LISTED),
+    skipped: skipped
+      .sort((a, b) => a.line - b.line)
+      .slice(0, LISTED)
+      .map((row) => ({ ...row, text: row.text.slice(0, QUOTED_LENGTH) })),
     sectionsLeftOut: [...table.sectionsLeftOut],
+    columnsLeftOut: unusedColumns(table, file.mapping),
     newMileageKm: higherReading(bike, outcome.fresh)?.mileageKm ?? null,
     columns: table.headings.map((heading, column) => ({
       heading: heading.slice(0, QUOTED_LENGTH),
@@ -52,9 +59,9 @@ export function toReport(file: LogbookFile, bike: Ridden, outcome: Outcome): Imp
 /** A question is filed under the option that answers it, and a row's problem under its line. */
 export function refuseIncomplete({ questions, problems }: LogbookFile): void {
   const fields = [
-    ...questions.map(({ kind, line }) => ({
+    ...questions.map(({ kind, code, line }) => ({
       field: kind,
-      code: `import_ask_${kind}` as const,
+      code,
       values: { line },
     })),
     ...problems.slice(0, LISTED).map(({ line, field, code, values }) => ({

@@ -1,8 +1,8 @@
 import { IMPORT_MAX_ROWS } from '@kickstand/domain/logbook-import';
 import { Problem } from '../../../http/problem';
 import { plainWords } from '../words';
-import { countKnownHeadings } from './columns';
-import { isDate, readDate } from './dates';
+import { looksLikeDate } from './dates';
+import { countKnownHeadings } from './headings';
 import { type Row, splitRows } from './rows';
 
 export interface Table {
@@ -23,11 +23,12 @@ const MAX_LINES = 5 * IMPORT_MAX_ROWS;
 const UNIT = /^(km|mi|miles|milhas|[A-Z]{3}|[A-Z]{0,2}\p{Sc})$/u;
 const SERVICE_SECTION = /^servi(ces?|cos?|cios?)$/;
 
-const holdsDate = (row: Row): boolean =>
-  row.cells.some((cell) => /\D/.test(cell) && isDate(readDate(cell, 2100)));
+type Line = Pick<Row, 'cells'>;
+
+const holdsDate = (row: Line): boolean => row.cells.some(looksLikeDate);
 
 /** The index of the row of headings, or -1 in a file that starts with its entries. */
-function findHeadings(rows: readonly Row[]): number {
+function findHeadings(rows: readonly Line[]): number {
   const top = rows.slice(0, HEADINGS_WITHIN_ROWS);
   const known = top.map((row) => (holdsDate(row) ? 0 : countKnownHeadings(row.cells)));
   const most = Math.max(...known);
@@ -44,7 +45,7 @@ function fitOf(delimiter: string, text: string): number {
   const lines = text.split('\n', 10 * HEADINGS_WITHIN_ROWS).filter((line) => /[^\s,;|]/.test(line));
   const rows = lines
     .slice(0, HEADINGS_WITHIN_ROWS)
-    .map((line) => ({ line: 0, cells: line.replaceAll('"', '').split(delimiter, 200) }));
+    .map((line) => ({ cells: line.replaceAll('"', '').split(delimiter, 200) }));
   const head = rows[Math.max(0, findHeadings(rows))]?.cells ?? [];
   if (head.length < 2) return 0;
   const alike = rows.filter((row) => row.cells.length === head.length).length;
@@ -57,15 +58,21 @@ function findDelimiter(text: string): string {
 }
 
 function sectionName({ cells }: Row): string | undefined {
-  return cells.length === 1 ? /^#+\s*(\p{L}{1,30})$/u.exec(cells[0] ?? '')?.[1] : undefined;
+  return cells.length === 1
+    ? /^#+\s*(\p{L}{1,30}|(?<=##\s*)\p{L}[\p{L} ]{1,30})$/u.exec(cells[0] ?? '')?.[1]
+    : undefined;
 }
 
 /** A Drivvo file holds several tables, each under a line such as `##Service`. */
 function serviceSection(rows: readonly Row[]): { rows: readonly Row[]; leftOut: string[] } {
-  const names = rows.map(sectionName);
+  // With entries straight under it, and no headings, such a line is only a remark.
+  const names = rows.map((row, at) => {
+    const name = sectionName(row);
+    return name && !holdsDate(rows[at + 1] ?? row) ? name : undefined;
+  });
   const start = names.findIndex((name) => name && SERVICE_SECTION.test(plainWords(name)));
   if (start < 0) {
-    if (rows[0]?.cells[0]?.startsWith('##') && names[0])
+    if (/^##\s*\p{L}+$/u.test(rows[0]?.cells.join() ?? ''))
       throw new Problem(400, 'import_no_services');
     return { rows, leftOut: [] };
   }
@@ -102,8 +109,9 @@ export function readTable(fileText: string): Table {
   const rows = section.rows.slice(headingsAt + (units ? 2 : 1));
   if (rows.length === 0) throw new Problem(400, 'import_empty');
   if (rows.length > IMPORT_MAX_ROWS) throw tooLong();
-  const width = rows.reduce((widest, row) => Math.max(widest, row.cells.length), 0);
-  const headings = section.rows[headingsAt]?.cells ?? Array<string>(width).fill('');
+  const head = section.rows[headingsAt];
+  const length = head?.width ?? rows.reduce((widest, row) => Math.max(widest, row.cells.length), 0);
+  const headings = Array.from({ length }, (_, at) => head?.cells[at] ?? '');
   return {
     headings: headings.map((heading, at) => (units?.[at] ? `${heading} (${units[at]})` : heading)),
     headingsLine: section.rows[headingsAt]?.line ?? 1,

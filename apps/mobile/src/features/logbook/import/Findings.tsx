@@ -68,6 +68,14 @@ export function Problems({ report }: FindingsProps): ReactElement {
   );
 }
 
+export function ColumnsLeftOut({ report }: FindingsProps): ReactElement {
+  const { t } = useTranslation('logbook');
+  const columns = report.columnsLeftOut
+    .map((place) => report.columns[place]?.heading || t('import.column', { number: place + 1 }))
+    .join(', ');
+  return <Banner message={columns && t('import.columnsLeftOut', { columns })} />;
+}
+
 export function Entries({
   report,
   motorcycleId,
@@ -114,10 +122,10 @@ export function Skipped({ report }: FindingsProps): ReactElement {
   return (
     <>
       <FindingList report={report} kind="skipped">
-        {report.skipped.map(({ line, reason }) => (
+        {report.skipped.map(({ line, reason, text }) => (
           <Row
             key={line}
-            title={t('import.line', { line })}
+            title={joined(t('import.line', { line }), text)}
             subtitle={t(`import.reasons.${reason}`)}
           />
         ))}

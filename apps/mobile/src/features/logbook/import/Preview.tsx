@@ -20,7 +20,7 @@ import { QueryState } from '../../../ui/QueryState';
 import { Screen } from '../../../ui/Screen';
 import { Inline } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { Entries, Problems, Skipped } from './Findings';
+import { ColumnsLeftOut, Entries, Problems, Skipped } from './Findings';
 import { Reading } from './Reading';
 
 interface PreviewProps {
@@ -94,6 +94,7 @@ export function Preview({ motorcycleId, file, onChooseAnother }: PreviewProps): 
               {/* With a question open, the rows would show one guess at its answer. */}
               {report.questions.length === 0 && (
                 <>
+                  <ColumnsLeftOut report={report} />
                   <Entries report={report} motorcycleId={motorcycleId} />
                   <Skipped report={report} />
                 </>

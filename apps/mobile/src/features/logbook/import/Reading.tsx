@@ -1,12 +1,7 @@
 import type { ImportReport } from '@kickstand/contract';
 import { DISTANCE_UNITS } from '@kickstand/domain';
 import { NO_CURRENCY } from '@kickstand/domain/logbook';
-import {
-  DATE_ORDERS,
-  DECIMAL_MARKS,
-  IMPORT_ENCODINGS,
-  IMPORT_FIELDS,
-} from '@kickstand/domain/logbook-import';
+import { DECIMAL_MARKS, IMPORT_ENCODINGS, IMPORT_FIELDS } from '@kickstand/domain/logbook-import';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportAnswers } from '../../../data/logbook';
@@ -29,11 +24,10 @@ export interface ReadingProps {
 
 const CHOICES = {
   encoding: IMPORT_ENCODINGS,
-  dateOrder: DATE_ORDERS,
   decimalMark: DECIMAL_MARKS,
   distanceUnit: DISTANCE_UNITS,
 } as const;
-type Choice = keyof typeof CHOICES;
+type Choice = keyof typeof CHOICES | 'dateOrder';
 type Question = ImportReport['questions'][number];
 
 function ChoiceChips({
@@ -46,11 +40,12 @@ function ChoiceChips({
   const { t } = useTranslation('logbook');
   const isOpen = report.questions.some((question) => question.kind === kind);
   const found = isOpen || kind === 'encoding' ? undefined : report[kind];
+  const choices = kind === 'dateOrder' ? report.dateOrders : CHOICES[kind];
   return (
     <Chips<string | null | undefined>
       layout="segments"
       label={label}
-      options={CHOICES[kind].map((value) => ({ value, label: t(`import.answers.${value}`) }))}
+      options={choices.map((value) => ({ value, label: t(`import.answers.${value}`) }))}
       value={answers[kind] ?? found}
       onChange={(value) => onAnswer({ [kind]: value })}
     />
