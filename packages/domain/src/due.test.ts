@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { compareDue, estimateDue, ridingPace } from './due';
+import { believableReadings, compareDue, estimateDue, ridingPace } from './due';
 
 const now = new Date('2027-02-20T12:00:00Z');
 const last = { date: '2026-08-31', mileageKm: 3000, nextDueDate: null, nextDueKm: null };
@@ -20,6 +20,32 @@ describe('the riding pace', () => {
       { date: '2026-12-20', mileageKm: 19_990 },
     ];
     expect(ridingPace(current, readings)).toBe(30);
+  });
+
+  test('starts from 0 only for want of another reading', () => {
+    const zero = { date: '2026-06-15', mileageKm: 0 };
+    expect(ridingPace(current, [zero, { date: '2026-12-22', mileageKm: 19_800 }])).toBe(20);
+    expect(ridingPace(current, [zero])).toBe(100);
+  });
+
+  test.each([
+    [
+      [17_700, 0, 19_800],
+      [17_700, 19_800],
+    ],
+    [
+      [1000, 19_000, 2000, 3000],
+      [1000, 2000, 3000],
+    ],
+    [
+      [9000, 9000, 150_000, 90],
+      [9000, 9000],
+    ],
+  ])('of the readings %j, rests on %j', (all, believed) => {
+    const readings = all.map((mileageKm, month) => ({ date: `2026-0${month + 1}-01`, mileageKm }));
+    expect(believableReadings(current, readings).map(({ mileageKm }) => mileageKm)).toEqual(
+      believed,
+    );
   });
 
   test('is unknown from readings under a week apart, or from a corrected typo', () => {

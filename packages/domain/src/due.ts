@@ -40,9 +40,32 @@ function addMonths(date: string, months: number): string {
   return new Date(Math.min(sameDay, lastDay)).toISOString().slice(0, 10);
 }
 
+interface Run {
+  readonly reading: Reading;
+  readonly next: Run | undefined;
+}
+
+/**
+ * The most of these readings, oldest first, that an odometer could have shown on its way up to
+ * `current`. The others are typos or placeholders.
+ */
+export function believableReadings(current: Reading, readings: readonly Reading[]): Reading[] {
+  // For each length, the rising run that starts highest, and so can follow the most readings.
+  const runs: Run[] = [];
+  for (const reading of [...readings].reverse()) {
+    if (reading.mileageKm > current.mileageKm || reading.date > current.date) continue;
+    let length = runs.length;
+    while ((runs[length - 1]?.reading.mileageKm ?? Infinity) < reading.mileageKm) length--;
+    runs[length] = { reading, next: runs[length - 1] };
+  }
+  const believable: Reading[] = [];
+  for (let run = runs.at(-1); run; run = run.next) believable.push(run.reading);
+  return believable;
+}
+
 /**
  * How far the bike goes in a day, over the last half year or so. A reading above the current one
- * is a typo that was since corrected.
+ * is a typo that was since corrected, and 0 is the last resort, as it often stands for no reading.
  */
 export function ridingPace(current: Reading, readings: readonly Reading[]): number | null {
   const earlier = readings
@@ -52,7 +75,9 @@ export function ridingPace(current: Reading, readings: readonly Reading[]): numb
     }))
     .filter(({ days, km }) => days >= SHORTEST_PACE_DAYS && km >= 0)
     .sort((a, b) => a.days - b.days || a.km - b.km);
-  const span = earlier.find(({ days }) => days >= USUAL_PACE_DAYS) ?? earlier.at(-1);
+  const aboveZero = earlier.filter(({ km }) => km < current.mileageKm);
+  const usable = aboveZero.length > 0 ? aboveZero : earlier;
+  const span = usable.find(({ days }) => days >= USUAL_PACE_DAYS) ?? usable.at(-1);
   return span ? span.km / span.days : null;
 }
 

@@ -1,8 +1,9 @@
 import { isActive } from '@kickstand/domain';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Tx } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import type { BookingRow } from '../../db/schema/bookings';
+import { odometerReadings } from '../../db/schema/logbook';
 import { motorcycles } from '../../db/schema/motorcycles';
 import type { Handler } from '../../http/context';
 import { announceBooking } from '../notices/announce';
@@ -13,26 +14,48 @@ import { updateBooking } from './update';
 
 interface Reading {
   readonly motorcycleId: string;
-  readonly bookingId: string;
+  /** The booking that gave it, if one did. */
+  readonly bookingId: string | null;
   readonly mileageKm: number;
 }
 
-const setReading = prepared((db) =>
-  db
+const MOST_KM_IN_A_DAY = 1000;
+
+const setReading = prepared((db) => {
+  const isTheBike = eq(motorcycles.id, sql.placeholder('motorcycleId'));
+  const mileageKm = sql`${sql.placeholder('mileageKm')}::integer`;
+  const bookingId = sql`${sql.placeholder('bookingId')}::uuid`;
+  const at = sql`${sql.placeholder('at')}::timestamptz`;
+  const days = sql`(1 + extract(day from ${at} - ${motorcycles.mileageAt}))`;
+  const couldBeRidden = sql`${mileageKm} - ${motorcycles.mileageKm} between 0 and ${days} * ${MOST_KM_IN_A_DAY}`;
+  const isNoCorrection = sql`(${motorcycles.mileageBookingId} = ${bookingId}) is not true`;
+  const replaced = db
+    .select({
+      motorcycleId: motorcycles.id,
+      date: sql`(${motorcycles.mileageAt} at time zone 'UTC')::date`.as('date'),
+      mileageKm: motorcycles.mileageKm,
+    })
+    .from(motorcycles)
+    .where(and(isTheBike, couldBeRidden, isNoCorrection));
+  return db
+    .with(db.$with('kept').as(db.insert(odometerReadings).select(replaced).onConflictDoNothing()))
     .update(motorcycles)
     .set({
-      mileageKm: sql`${sql.placeholder('mileageKm')}`,
-      mileageBookingId: sql`${sql.placeholder('bookingId')}`,
-      mileageAt: sql`${sql.placeholder('at')}`,
-      updatedAt: sql`${sql.placeholder('at')}`,
+      mileageKm,
+      mileageBookingId: bookingId,
+      mileageAt: at,
+      updatedAt: sql`${sql.placeholder('now')}`,
     })
-    .where(eq(motorcycles.id, sql.placeholder('motorcycleId')))
-    .prepare('set_motorcycle_reading'),
-);
+    .where(isTheBike)
+    .prepare('set_motorcycle_reading');
+});
 
-/** Makes a booking's mileage its motorcycle's current reading, as taken at `at`. */
-export async function recordReading(tx: Tx, reading: Reading, at: Date): Promise<void> {
-  await setReading(tx).execute({ ...reading, at });
+/**
+ * Makes this the motorcycle's current reading, as taken at `at`. The one that it replaces is kept
+ * for the chart and the pace, unless no riding could lie between the two: then that was a typo.
+ */
+export async function recordReading(tx: Tx, reading: Reading, at: Date, now = at): Promise<void> {
+  await setReading(tx).execute({ ...reading, at, now });
 }
 
 /**

@@ -156,6 +156,32 @@ test('the odometer goes up only, and its old reading stays on the chart', async 
   ]);
 });
 
+test('a booking and an edit keep the reading that they replace, unless it was a typo', async ({
+  make,
+  clock,
+}) => {
+  const { rider, bike, params, summary } = await garage(make, { mileageKm: 840 });
+  await rider.api.updateMotorcycle({ params, body: { mileageKm: 8400 } });
+  clock.set('2027-04-05T09:00Z');
+  await make.booking(await make.workshop(), { rider, bike, mileageKm: 9000 });
+  clock.set('2027-05-03T09:00Z');
+  await rider.api.updateMotorcycle({ params, body: { mileageKm: 9700 } });
+
+  expect((await summary()).readings).toEqual([
+    { date: '2027-03-08', mileageKm: 8400 },
+    { date: '2027-04-05', mileageKm: 9000 },
+    { date: '2027-05-03', mileageKm: 9700 },
+  ]);
+});
+
+test('the chart does not run backwards after a back-dated entry raises the mileage', async ({
+  make,
+}) => {
+  const { add, summary } = await garage(make);
+  await add({ date: '2026-11-30', mileageKm: 8750 });
+  expect((await summary()).readings.map((reading) => reading.mileageKm)).toEqual([8750, 8750]);
+});
+
 test("a rider's logbook is in their data, and goes with their account", async ({ make, db }) => {
   const { rider, params, add } = await garage(make);
   const { id: serviceTypeId } = await make.serviceType();

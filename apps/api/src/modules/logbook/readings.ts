@@ -1,13 +1,15 @@
 import { mileageRefusal } from '@kickstand/domain';
+import { believableReadings } from '@kickstand/domain/due';
 import type { Entry, Reading } from '@kickstand/domain/logbook';
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, isNotNull, sql } from 'drizzle-orm';
 import type { Db, Tx } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import { odometerReadings } from '../../db/schema/logbook';
-import { type MotorcycleRow, motorcycles } from '../../db/schema/motorcycles';
+import type { MotorcycleRow } from '../../db/schema/motorcycles';
 import type { Handler } from '../../http/context';
 import { fieldProblem } from '../../http/problem';
 import { lockOwnMotorcycle } from '../bookings/locks';
+import { recordReading } from '../bookings/mileage';
 import { anyOfIds, lines } from './lines';
 
 export type Ridden = Pick<MotorcycleRow, 'id' | 'mileageKm' | 'mileageAt'>;
@@ -46,48 +48,31 @@ const firstOfEachMonth = prepared((db) => {
 
 /**
  * Each motorcycle's earlier readings, oldest first and one a month, which is enough for a chart
- * and a pace. One above the current mileage was a typo that has since been corrected.
+ * and a pace.
  */
 export async function pastReadings(
   db: Db,
   bikes: readonly Ridden[],
 ): Promise<Map<string, Reading[]>> {
   if (bikes.length === 0) return new Map();
-  const mileages = new Map(bikes.map((bike) => [bike.id, bike.mileageKm]));
   const readings = new Map<string, Reading[]>(bikes.map((bike) => [bike.id, []]));
   for (const { motorcycleId, ...reading } of await firstOfEachMonth(db).execute({
     ids: [...readings.keys()],
   })) {
-    if (reading.mileageKm <= (mileages.get(motorcycleId) ?? 0))
-      readings.get(motorcycleId)?.push(reading);
+    readings.get(motorcycleId)?.push(reading);
   }
-  return readings;
+  return new Map(
+    bikes.map((bike) => [
+      bike.id,
+      believableReadings(currentReading(bike), readings.get(bike.id) ?? []),
+    ]),
+  );
 }
 
 /** Past readings and the current one, oldest first. */
 export async function allReadings(db: Db, bike: Ridden): Promise<Reading[]> {
   const past = (await pastReadings(db, [bike])).get(bike.id) ?? [];
-  return [...past, currentReading(bike)].sort((a, b) => a.date.localeCompare(b.date));
-}
-
-/** The reading that is replaced is kept, as the pace is worked out from it. */
-async function replaceReading(
-  tx: Tx,
-  bike: Ridden,
-  mileageKm: number,
-  mileageAt: Date,
-  now: Date,
-): Promise<void> {
-  await Promise.all([
-    tx
-      .insert(odometerReadings)
-      .values({ motorcycleId: bike.id, ...currentReading(bike) })
-      .onConflictDoNothing(),
-    tx
-      .update(motorcycles)
-      .set({ mileageKm, mileageAt, mileageBookingId: null, updatedAt: now })
-      .where(eq(motorcycles.id, bike.id)),
-  ]);
+  return [...past, currentReading(bike)];
 }
 
 /** The highest reading among entries, if it is above the motorcycle's own. */
@@ -110,10 +95,9 @@ export async function raiseMileage(
   const reading = higherReading(bike, entries);
   if (!reading) return;
   const readAt = Math.min(Date.parse(`${reading.date}T12:00Z`), now.getTime());
-  await replaceReading(
+  await recordReading(
     tx,
-    bike,
-    reading.mileageKm,
+    { motorcycleId: bike.id, bookingId: null, mileageKm: reading.mileageKm },
     new Date(Math.max(readAt, bike.mileageAt.getTime())),
     now,
   );
@@ -124,5 +108,5 @@ export const updateOdometer: Handler<'updateOdometer'> = (ctx, { params, body })
     const bike = await lockOwnMotorcycle(tx, ctx.actor.id, params.id);
     const refusal = mileageRefusal(body.mileageKm, bike);
     if (refusal) throw fieldProblem('mileageKm', refusal);
-    await replaceReading(tx, bike, body.mileageKm, ctx.now, ctx.now);
+    await recordReading(tx, { ...body, motorcycleId: bike.id, bookingId: null }, ctx.now);
   });

@@ -6,6 +6,7 @@ import type { Handler } from '../../http/context';
 import { fieldProblem, Problem } from '../../http/problem';
 import { refuseIfGarageFull } from '../bookings/keeper';
 import { lockOwner, lockOwnMotorcycle } from '../bookings/locks';
+import { recordReading } from '../bookings/mileage';
 import { readMotorcycle } from './read';
 
 function explainPlateClash(error: unknown): never {
@@ -34,11 +35,12 @@ export const updateMotorcycle: Handler<'updateMotorcycle'> = (
 ) =>
   transaction(async (tx) => {
     const bike = await lockOwnMotorcycle(tx, actor.id, params.id);
-    const isNewReading = body.mileageKm !== undefined && body.mileageKm !== bike.mileageKm;
-    const reading = isNewReading ? { mileageAt: now, mileageBookingId: null } : {};
+    const { mileageKm = bike.mileageKm } = body;
+    if (mileageKm !== bike.mileageKm)
+      await recordReading(tx, { motorcycleId: bike.id, bookingId: null, mileageKm }, now);
     await tx
       .update(motorcycles)
-      .set({ ...body, ...reading, updatedAt: now })
+      .set({ ...body, updatedAt: now })
       .where(eq(motorcycles.id, bike.id));
     return readMotorcycle(tx, actor.id, bike.id, now);
   }).catch(explainPlateClash);
