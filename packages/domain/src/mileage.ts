@@ -7,6 +7,7 @@ export type DistanceUnit = (typeof DISTANCE_UNITS)[number];
 export const MAX_MILEAGE_KM = 999_999;
 const SURPRISING_JUMP_KM = 20_000;
 const KM_PER: Record<DistanceUnit, number> = { km: 1, mi: 1.609344 };
+export const MAX_MILEAGE_MILES = Math.floor(MAX_MILEAGE_KM / KM_PER.mi);
 
 export const mileageField = wholeNumber(
   0,

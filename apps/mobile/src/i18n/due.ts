@@ -17,7 +17,7 @@ export function describeDue(
   const { serviceName: service, remainingKm, expectedDate, dueDate } = due;
   if (due.state === 'due') return t('due.now', { service });
   const rounded = Number(fromKilometres(remainingKm ?? 0, unit).toPrecision(2));
-  const distance = `${format.number(rounded)} ${unit}`;
+  const distance = `${format.number(rounded)}\u00a0${unit}`;
   if (expectedDate === null) return t('due.inDistance', { service, distance });
 
   const isNear = daysBetween(today, expectedDate) < YEAR_GOES_UNSAID_DAYS;

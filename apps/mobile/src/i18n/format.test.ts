@@ -1,5 +1,6 @@
 import { datesOfMonth, shiftMonth, weeksOf } from './calendar';
 import { createFormat } from './format';
+import { i18n } from './i18n';
 
 const american = createFormat('en-US', 'America/Chicago');
 const brazilian = createFormat('pt-BR', 'America/Sao_Paulo');
@@ -16,6 +17,13 @@ test('dates and times follow the locale and are never shifted', () => {
 test('a unit’s zone is named only when it is not the device’s', () => {
   expect(american.zone('America/Argentina/Buenos_Aires')).toBe('Buenos Aires time');
   expect(american.zone('America/Chicago')).toBeUndefined();
+});
+
+test('a zone is named in Portuguese', async () => {
+  await i18n.changeLanguage('pt-BR');
+  const names = ['Europe/Lisbon', 'Atlantic/Azores', 'America/Manaus'].map(brazilian.zone);
+  await i18n.changeLanguage('en');
+  expect(names).toEqual(['horário de Lisboa', 'horário dos Açores', 'horário de Manaus']);
 });
 
 test('amounts, distances and durations', () => {

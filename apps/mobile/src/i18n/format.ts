@@ -68,6 +68,16 @@ function remembering<Options, Made>(make: (options: Options) => Made): (options:
   };
 }
 
+/** A zone's id names its city in English, without accents. The likeliest have a translation. */
+function zoneName(timeZone: string): string {
+  const city = timeZone.replace(/.*\//, '');
+  const translated: Record<string, string> = i18n.t('zones', {
+    ns: 'logbook',
+    returnObjects: true,
+  });
+  return translated[city] ?? i18n.t('zoneTime', { place: city.replaceAll('_', ' ') });
+}
+
 export function createFormat(locale: string, deviceZone: string): Format {
   const dates = remembering((o: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, o));
   const numbers = remembering((o: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, o));
@@ -84,10 +94,7 @@ export function createFormat(locale: string, deviceZone: string): Format {
         length === 'long' ? 'weekdayLong' : 'weekday',
       ),
     instant: (at) => dates({ ...DATE_STYLES.medium, ...CLOCK }).format(new Date(at)),
-    zone: (timeZone) =>
-      timeZone === deviceZone
-        ? undefined
-        : i18n.t('zoneTime', { place: timeZone.replace(/.*\//, '').replaceAll('_', ' ') }),
+    zone: (timeZone) => (timeZone === deviceZone ? undefined : zoneName(timeZone)),
     number: (value, mostDecimals = 0) =>
       numbers({ maximumFractionDigits: mostDecimals }).format(value),
     percent: (share) => numbers({ style: 'percent', maximumFractionDigits: 1 }).format(share),

@@ -68,14 +68,15 @@ export function RecordView({
   return (
     <ListScreen
       query={query}
-      items={record?.items.map((work, place) => ({ work, place }))}
+      // The list may draw new items with the previous `renderItem`, so each carries its unit.
+      items={record?.items.map((work, place) => ({
+        work,
+        place,
+        unit: record.motorcycle.distanceUnit,
+      }))}
       keyOf={({ place }) => String(place)}
-      renderItem={({ work }) => (
-        <WorkRow
-          work={work}
-          unit={record?.motorcycle.distanceUnit}
-          remark={joined(work.unitName, work.model)}
-        >
+      renderItem={({ work, unit }) => (
+        <WorkRow work={work} unit={unit} remark={joined(work.unitName, work.model)}>
           <SourceBadge source={work.source} own={t('record.byOwner')} />
           {work.plate ? <Plate plate={work.plate} /> : null}
         </WorkRow>

@@ -2,12 +2,15 @@ import {
   amountAsDecimal,
   type DistanceUnit,
   fromKilometres,
+  MAX_MILEAGE_KM,
+  MAX_MILEAGE_MILES,
   parseAmount,
   parseMileage,
   readingInKm,
 } from '@kickstand/domain';
-import type { ReactElement } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { type ReactElement, useLayoutEffect } from 'react';
+import { type FieldValues, get, useFormState } from 'react-hook-form';
+import { describe } from '../../i18n/problems';
 import { useFormat } from '../../i18n/use-format';
 import type { FieldProps } from './field';
 import type { InputOptions } from './Input';
@@ -35,6 +38,21 @@ export function MileageField<Values extends FieldValues>({
   recordedKm,
   ...props
 }: NumberFieldProps<Values> & { unit?: DistanceUnit; recordedKm?: number }): ReactElement {
+  const {
+    form: { control },
+    name,
+  } = props;
+  const error: unknown = get(useFormState({ control, name }).errors, `${name}.message`);
+  // The schema sees only kilometres, so it words its range in them.
+  useLayoutEffect(() => {
+    if (
+      unit === 'km' ||
+      error !== describe({ code: 'mileage_range', values: { max: MAX_MILEAGE_KM } })
+    )
+      return;
+    const message = describe({ code: 'mileage_range_miles', values: { max: MAX_MILEAGE_MILES } });
+    control.setError(name, { type: 'schema', message });
+  });
   return (
     <ParsedField
       inputMode="numeric"
