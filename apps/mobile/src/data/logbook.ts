@@ -83,6 +83,7 @@ interface LogbookWrites {
   add(body: BodyOf<'createLogbookEntry'>, idempotencyKey: string): Promise<void>;
   replace(entryId: string, body: BodyOf<'replaceLogbookEntry'>): Promise<void>;
   remove(entryId: string): Promise<void>;
+  correctMileage(mileageKm: number): Promise<void>;
   importFile(file: ImportFile, answers: ImportAnswers): Promise<ImportReport>;
   overrideInterval(serviceTypeId: string, body: BodyOf<'overrideInterval'>): Promise<void>;
   resetInterval(serviceTypeId: string): Promise<void>;
@@ -108,6 +109,8 @@ export function useLogbookWrites(id: string): LogbookWrites {
         .then((saved) => show(entryId, saved)),
     remove: (entryId) =>
       api.deleteLogbookEntry({ params: { id, entryId } }).then(() => show(entryId)),
+    correctMileage: (mileageKm) =>
+      api.updateMotorcycle({ params: { id }, body: { mileageKm } }).then(refresh),
     importFile: (file, query) =>
       api.importLogbook({ params: { id }, query, body: file.bytes }).finally(refresh),
     overrideInterval: (serviceTypeId, body) =>

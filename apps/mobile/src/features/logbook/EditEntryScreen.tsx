@@ -1,7 +1,9 @@
+import type { LogbookLine, LogbookSummary } from '@kickstand/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '../../data/core/use-write';
 import { useEntry, useLogbookSummary, useLogbookWrites } from '../../data/logbook';
+import { useFormat } from '../../i18n/use-format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/use-go';
 import { toast } from '../../platform/toast';
@@ -10,9 +12,16 @@ import { confirm } from '../../ui/confirm';
 import { WithData } from '../../ui/WithData';
 import { EntryForm } from './EntryForm';
 
-function DeleteButton({ motorcycleId, entryId }: ScreenProps<'EditEntry'>['params']): ReactElement {
+interface DeleteButtonProps {
+  motorcycleId: string;
+  bike: LogbookSummary['motorcycle'];
+  entry: LogbookLine;
+}
+
+function DeleteButton({ motorcycleId, bike, entry }: DeleteButtonProps): ReactElement {
   const { t } = useTranslation(['logbook', 'common']);
   const go = useGo();
+  const distance = useFormat().distance(bike.mileageKm, bike.distanceUnit);
   const remove = useWrite(useLogbookWrites(motorcycleId).remove, {
     onSuccess() {
       toast.success(t('entry.deleted'));
@@ -21,8 +30,10 @@ function DeleteButton({ motorcycleId, entryId }: ScreenProps<'EditEntry'>['param
   });
   const ask = async (): Promise<void> => {
     const title = t('entry.deleteQuestion');
-    if (await confirm({ title, confirmLabel: t('common:delete'), destructive: true }))
-      await remove.run(entryId);
+    const message =
+      entry.mileageKm === bike.mileageKm ? t('entry.mileageStays', { distance }) : undefined;
+    if (await confirm({ title, message, confirmLabel: t('common:delete'), destructive: true }))
+      await remove.run(entry.id);
   };
   return (
     <Button
@@ -45,7 +56,7 @@ export default function EditEntryScreen({ params }: ScreenProps<'EditEntry'>): R
           {(summary) => (
             // A newer copy starts the form again, and the draft keeps what was typed.
             <EntryForm key={JSON.stringify(entry)} {...{ motorcycleId, summary, entry }}>
-              <DeleteButton motorcycleId={motorcycleId} entryId={entryId} />
+              <DeleteButton motorcycleId={motorcycleId} bike={summary.motorcycle} entry={entry} />
             </EntryForm>
           )}
         </WithData>

@@ -22,6 +22,7 @@ import { Inline, Stack } from '../../ui/Stack';
 import { useTextWidth } from '../../ui/theme';
 import { useMileageCheck } from '../../widgets/use-mileage-check';
 import { currencyAsTyped, entryFormSchema, valuesOf } from './entry-values';
+import { useMileageCorrection } from './use-mileage-correction';
 
 interface EntryFormProps {
   motorcycleId: string;
@@ -44,6 +45,7 @@ export function EntryForm(props: EntryFormProps): ReactElement {
   // A key that outlived this form could make the next entry replace one whose reply was lost.
   const [idempotencyKey] = useState(randomId);
   const check = useMileageCheck(bike);
+  const offerCorrection = useMileageCorrection(motorcycleId, summary);
   const preset = services.find((service) => service.serviceTypeId === serviceTypeId);
   const start = entry ?? {
     date: today,
@@ -56,7 +58,11 @@ export function EntryForm(props: EntryFormProps): ReactElement {
     draft: `entry:${motorcycleId}:${entry?.id ?? serviceTypeId ?? 'new'}`,
     // A lower reading is just an older one. A higher one raises the motorcycle's own.
     confirm: ({ mileageKm }) => check({ mileageKm: Math.max(mileageKm ?? 0, bike.mileageKm) }),
-    save: (body) => (entry ? writes.replace(entry.id, body) : writes.add(body, idempotencyKey)),
+    async save(body) {
+      if (!entry) return writes.add(body, idempotencyKey);
+      await offerCorrection(entry.mileageKm, body.mileageKm);
+      return writes.replace(entry.id, body);
+    },
     onSuccess() {
       toast.success(t('common:saved'));
       go.back();

@@ -91,3 +91,27 @@ test('an entry whose reply was lost is sent again under the same key, and is lis
   expect(lost.headers['idempotency-key']).toBeTruthy();
   expect(retried.headers['idempotency-key']).toBe(lost.headers['idempotency-key']);
 });
+
+test('a mileage is corrected in the bike’s unit, and the bike that took it can follow', async () => {
+  const api = {
+    ...setting.api,
+    getLogbookEntry: entry,
+    replaceLogbookEntry: entry,
+    updateMotorcycle: motorcycle,
+  };
+  const { callsTo } = await renderApp('/motorcycles/bike-id/logbook/entries/entry-id', {
+    ...setting,
+    api,
+  });
+  await userEvent.paste(await screen.findByLabelText('Mileage'), '700000');
+  await press('Save');
+  expect(await screen.findByText('Mileage must be between 0 and 621,370 mi.')).toBeTruthy();
+  await userEvent.paste(screen.getByLabelText('Mileage'), '800000');
+  expect(screen.getByText('Mileage must be between 0 and 621,370 mi.')).toBeTruthy();
+
+  await userEvent.paste(screen.getByLabelText('Mileage'), '1000');
+  await press('Save');
+  await press('Change to 1,000 mi');
+  await waitFor(() => expect(callsTo('replaceLogbookEntry')).toHaveLength(1));
+  expect(callsTo('updateMotorcycle')).toMatchObject([{ body: { mileageKm: 1609 } }]);
+});
