@@ -58,7 +58,7 @@ describe('files from other products', () => {
         headings,
         '40265.0,2026-06-19 16:35:33,89.643,Troca de Oleo,Zé,,,5W40',
         '40265.0,2026-06-19 16:35:33,20.0,Filtro,Zé,,,',
-        '##Expense',
+        '##Other expenses',
         'Odometer (km),Date,Total cost',
         '1.0,2026-01-01,9',
       ].join('\r'),
@@ -76,7 +76,7 @@ describe('files from other products', () => {
       },
       { line: 8, description: 'Filtro', costMinor: 2000, serviceTypeId: null },
     ]);
-    expect(file.table.sectionsLeftOut).toEqual(['Refuelling', 'Expense']);
+    expect(file.table.sectionsLeftOut).toEqual(['Refuelling', 'Other expenses']);
   });
 });
 

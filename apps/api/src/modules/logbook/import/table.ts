@@ -21,6 +21,7 @@ const HEADINGS_WITHIN_ROWS = 30;
 /** Leaves room for notes of several lines, and for the refuellings in a Drivvo file. */
 const MAX_LINES = 5 * IMPORT_MAX_ROWS;
 const UNIT = /^(km|mi|miles|milhas|[A-Z]{3}|[A-Z]{0,2}\p{Sc})$/u;
+const SECTION = /^(?:##+\s*(\p{L}[\p{L} ]{0,29})|#\s*(\p{L}{1,30}))$/u;
 const SERVICE_SECTION = /^servi(ces?|cos?|cios?)$/;
 
 type Line = Pick<Row, 'cells'>;
@@ -57,10 +58,9 @@ function findDelimiter(text: string): string {
   return DELIMITERS[fits.indexOf(Math.max(...fits))] ?? ',';
 }
 
-function sectionName({ cells }: Row): string | undefined {
-  return cells.length === 1
-    ? /^#+\s*(\p{L}{1,30}|(?<=##\s*)\p{L}[\p{L} ]{1,30})$/u.exec(cells[0] ?? '')?.[1]
-    : undefined;
+function sectionName({ cells: [first = '', ...rest] }: Row): string | undefined {
+  const [, words, word] = SECTION.exec(first) ?? [];
+  return rest.length === 0 ? (words ?? word) : undefined;
 }
 
 /** A Drivvo file holds several tables, each under a line such as `##Service`. */
