@@ -1,6 +1,9 @@
 import { readdirSync } from 'node:fs';
 import { MINUTE } from '@kickstand/domain';
 import { expect, test } from 'vitest';
+import { openBackup } from '../../apps/api/src/backup/read';
+import { restore } from '../../apps/api/src/cli/restore';
+import { readMigrations } from '../../apps/api/src/db/migrate';
 import { connectDatabase } from '../../apps/api/src/db/open';
 import { runDueJobs } from '../../apps/api/src/jobs/workers';
 import { readSettings } from '../../apps/api/src/settings';
@@ -9,7 +12,6 @@ import { PERSONAL } from '../../apps/api/src/testing/personal-data';
 import manifest from '../../package.json';
 import { onCleanUp, scratchFolder } from '../support/cleanup';
 import { newInstallation } from '../support/databases';
-import { kickstand } from '../support/processes';
 import { backupOf, openInstallation, releasesFolder, unpackDatabase } from '../support/releases';
 import { allRows } from '../support/tables';
 
@@ -55,8 +57,9 @@ async function expectWhole(env, released) {
   expect(Number(body.protocol.slice(-4))).toBe(released.bookings.length + 1);
 }
 
-test('this release has a database in tests/releases; if not, run npm run keep-release', () => {
-  expect(releases).toContain(manifest.version);
+test('this release has a database with all its migrations in tests/releases; if not, run npm run keep-release', async () => {
+  const { header } = await openBackup(backupOf(manifest.version));
+  expect(header.migrations).toEqual(readMigrations().map(({ hash }) => hash));
 });
 
 test.each(releases)(
@@ -66,7 +69,7 @@ test.each(releases)(
     await expectWhole(env, released);
 
     const onPostgres = await newInstallation('postgres');
-    expect(await kickstand(['restore', backupOf(version)], onPostgres)).toMatchObject({ code: 0 });
+    await restore(readSettings(onPostgres), backupOf(version), {});
     await expectWhole(onPostgres, released);
   },
 );
