@@ -9,12 +9,19 @@ import { startPgBouncer } from '../support/pgbouncer';
 import { ridersReadyToBook } from '../support/riders';
 
 const CRON_SECRET = 'the scheduler knows this';
+const SETTINGS = {
+  CRON_SECRET,
+  PUBLIC_URL: 'https://kickstand.test',
+  SMTP_URL: 'smtp://mail.invalid',
+  PUSH: 'local',
+  LOG_LEVEL: 'silent',
+};
 
 /** One instance of the function, as a platform would run it. */
 function deploy(env) {
   const waiting = [];
   const platform = { waitUntil: (work) => waiting.push(work), clientAddress: () => '203.0.113.7' };
-  const handler = createHandler(platform, { CRON_SECRET, LOG_LEVEL: 'silent', ...env });
+  const handler = createHandler(platform, { ...SETTINGS, ...env });
   return async (path, init) => {
     const reply = await handler(new Request(`https://kickstand.test${path}`, init));
     while (waiting.length > 0) await waiting.pop();
@@ -53,7 +60,8 @@ test('functions behind PgBouncer migrate, settle a race and mail the winner', as
 test('only the scheduler, with its secret, gets a failed notice sent again', async () => {
   const { smtp, direct, env } = await behindPgBouncer();
   const call = deploy(env);
-  const runJobs = (secret) => call('/api/jobs', { headers: { Authorization: `Bearer ${secret}` } });
+  const runJobs = (secret) =>
+    call('/api/jobs?t=1', { headers: { Authorization: `Bearer ${secret}` } });
   smtp.refusal = () => 451;
   const { booking } = await withDatabase(
     direct,
@@ -84,8 +92,12 @@ test('a cold start that finds no database answers 503, and the next request trie
   expect((await call('/api/v1/health')).status).toBe(200);
 });
 
-test('a function refuses to run on the embedded database, or with nobody to run its jobs', () => {
+test('a function refuses to run on the embedded database, as a local trial, or with nobody to run its jobs', () => {
   expect(() => deploy({})).toThrow('DATABASE_URL must be set');
   const DATABASE_URL = 'postgres://127.0.0.1/unused';
+  expect(() => deploy({ DATABASE_URL, PUBLIC_URL: '', SMTP_URL: '' })).toThrow(
+    'PUBLIC_URL must be set',
+  );
+  expect(() => deploy({ DATABASE_URL, SMTP_URL: '' })).toThrow('SMTP_URL must be set');
   expect(() => deploy({ DATABASE_URL, CRON_SECRET: '' })).toThrow('CRON_SECRET must be set');
 });

@@ -22,7 +22,8 @@ export function createHandler(
   environment: Environment = process.env,
 ): (request: Request) => Promise<Response> {
   const settings = readSettings(environment);
-  for (const name of ['DATABASE_URL', 'CRON_SECRET']) {
+  // A function is never a local trial, which would print mailed codes into the platform's logs.
+  for (const name of ['DATABASE_URL', 'CRON_SECRET', 'PUBLIC_URL']) {
     if (!environment[name]?.trim()) throw new OperatorError(`${name} must be set for serverless.`);
   }
   const log = createLog(settings);

@@ -4,7 +4,7 @@ import type { Services } from '../services';
 import { bears } from './bearer';
 import { createWebApp } from './web';
 
-const SCHEDULER_PATH = '/api/jobs';
+const SCHEDULER_PATH = /^\/api\/jobs(\?|$)/;
 
 async function answerScheduler(services: Services, request: Request): Promise<Response> {
   const headers = { 'Cache-Control': 'no-store' };
@@ -22,7 +22,7 @@ export function createSite(services: Services, webFolder: string): App {
     fetch(request, caller) {
       // Slicing, because parsing the URL would cost more than routing it does.
       const target = request.url.slice(request.url.indexOf('/', 'https://'.length));
-      if (target === SCHEDULER_PATH) return answerScheduler(services, request);
+      if (SCHEDULER_PATH.test(target)) return answerScheduler(services, request);
       return target.startsWith('/api/') ? api.fetch(request, caller) : web.fetch(request);
     },
   };

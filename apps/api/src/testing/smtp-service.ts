@@ -8,6 +8,8 @@ export interface SmtpService {
   received: (ParsedMail & { recipients: string[] })[];
   /** Set this to refuse a recipient with an SMTP code, or to leave the client waiting. */
   refusal: (address: string) => number | 'hang' | undefined;
+  /** Set this to refuse every sender with an SMTP code. */
+  senderRefusal?: number;
   close(): Promise<void>;
 }
 
@@ -18,6 +20,10 @@ export async function startSmtpService(): Promise<SmtpService> {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
+    onMailFrom(_sender, _session, done) {
+      const responseCode = service.senderRefusal;
+      done(responseCode ? Object.assign(new Error('Refused sender'), { responseCode }) : null);
+    },
     onRcptTo({ address }, _session, done) {
       const responseCode = service.refusal(address);
       if (responseCode === 'hang') return;

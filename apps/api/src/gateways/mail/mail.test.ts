@@ -40,6 +40,21 @@ describe('through SMTP', () => {
     expect(smtp.received[0].headers.has('bcc')).toBe(false);
   });
 
+  test('a password is never sent without TLS', async () => {
+    const sending = createSmtpMail(smtp.url.replace('//', '//shop:hunter2@'), FROM).send(mail);
+    await expect(sending).rejects.toThrow(/^ETLS/);
+  });
+
+  test('a failed handshake and a refused sender have codes of their own', async () => {
+    const onWrongPort = createSmtpMail(smtp.url.replace('smtp:', 'smtps:'), FROM);
+    await expect(onWrongPort.send(mail)).rejects.toThrow(/^ETLS ERR_SSL_/);
+    smtp.senderRefusal = 550;
+    await expect(createSmtpMail(smtp.url, FROM).send(mail)).rejects.toMatchObject({
+      message: 'ESENDER 550',
+      permanent: false,
+    });
+  });
+
   test.each([
     [550, 'EENVELOPE 550', true],
     [451, 'EENVELOPE 451', false],

@@ -22,6 +22,8 @@ interface Group extends Pick<DeliveryRow, 'channel' | 'state' | 'reason'> {
 }
 
 const DELAYED_AFTER = 2 * MINUTE;
+const NO_SUCH_MAILBOX = /^EENVELOPE 55[013]$/;
+const LIKELY_TYPOS = 3;
 
 /** Deliveries of notices, and with them the mails that carry a code. */
 function groupsSince(db: Db, since: Date): Promise<Group[]> {
@@ -88,8 +90,13 @@ function summarise(
     )
     .sort((a, b) => b.lastAt.getTime() - a.lastAt.getTime());
 
+  // A few refused addresses are typing mistakes. When most are refused, the server will not relay.
+  const faults = problems.filter(
+    ({ reason, count }) =>
+      !NO_SUCH_MAILBOX.test(reason) || count > Math.max(LIKELY_TYPOS, total('sent')),
+  );
   const stateOf = (): ChannelHealth['state'] => {
-    if (problems.some(({ lastAt }) => !lastSentAt || lastAt > lastSentAt)) return 'failing';
+    if (faults.some(({ lastAt }) => !lastSentAt || lastAt > lastSentAt)) return 'failing';
     const waited = now.getTime() - (oldestWaitingAt ?? now).getTime();
     if (waited > DELAYED_AFTER) return 'delayed';
     return lastSentAt || oldestWaitingAt ? 'ok' : 'idle';

@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { accountMails } from '../../db/schema/notices';
 import { MailError } from '../../gateways/mail/gateway';
 import { test } from '../../testing/api';
 
@@ -40,4 +41,20 @@ test('it shows that nobody can sign up, before there is any booking to mail abou
     state: 'ok',
     sentLastDay: 1,
   });
+});
+
+test('a mistyped address is listed, but mail is failing only when most are refused', async ({
+  make,
+  db,
+  clock,
+}) => {
+  const { api } = await make.admin();
+  const refused = { at: clock.now(), failure: 'EENVELOPE 550' };
+  await db.insert(accountMails).values(refused);
+  expect((await api.getSystemHealth()).body.mail).toMatchObject({
+    state: 'idle',
+    problems: [{ count: 1 }],
+  });
+  await db.insert(accountMails).values([refused, refused, refused]);
+  expect((await api.getSystemHealth()).body.mail.state).toBe('failing');
 });
