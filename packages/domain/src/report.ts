@@ -34,3 +34,15 @@ export function splitPeriod(period: Period): Period[] {
     return { from, to: next ? addDays(next, -1) : period.to };
   });
 }
+
+/** Whether a report's first or last period lacks some days of its week or month. */
+export function isPartial({ from, to }: Period, step: ReportStep): boolean {
+  return !BEGINS[step](from) || !BEGINS[step](addDays(to, 1));
+}
+
+/** In ASCII, which every header and file system takes. */
+export function reportFileName(table: string, { from, to }: Period, unitName = ''): string {
+  const unaccented = unitName.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+  const words = unaccented.toLowerCase().match(/[a-z0-9]+/g) ?? [];
+  return `${['report', ...words, table, from, to].join('-')}.csv`;
+}

@@ -47,7 +47,7 @@ export const closureRoutes = defineRoutes({
   removeClosure: {
     method: 'DELETE',
     path: '/units/:id/closures/:closureId',
-    summary: 'Remove a closure, which offers its times again',
+    summary: 'Remove a closure, or end it now if it has begun',
     access,
   },
 });

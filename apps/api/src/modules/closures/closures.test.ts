@@ -49,6 +49,20 @@ test('the bookings that it hits stay listed until staff move or cancel each', as
   expect(await listed()).toEqual([]);
 });
 
+test('reopening early leaves the days that were closed as they were', async ({ make, clock }) => {
+  const unit = await make.unit();
+  const { api } = await make.admin();
+  const week = { ...AFTERNOON, from: '2027-03-09T00:00', to: '2027-03-16T00:00' };
+  const closureId = (await api.createClosure({ params: unit, body: week })).body.id;
+  for (const now of ['2027-03-10T12:00:00Z', '2027-03-11T12:00:00Z']) {
+    clock.set(now);
+    await api.removeClosure({ params: { id: unit.id, closureId } });
+    const { body } = await api.getReport({ query: { from: '2027-03-09', to: '2027-03-11' } });
+    expect(body.periods.map(({ slotsOffered }) => slotsOffered)).toEqual([0, 5, 9]);
+    expect((await api.listClosures({ params: unit })).body.items).toEqual([]);
+  }
+});
+
 test('staff cannot reach another unit’s closures', async ({ make }) => {
   const { unit, staff } = await make.workshop();
   const closureId = (await staff.api.createClosure({ params: unit, body: AFTERNOON })).body.id;

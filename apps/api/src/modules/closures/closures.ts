@@ -99,10 +99,15 @@ export const createClosure: Handler<'createClosure'> = (ctx, { params, body }) =
 export const removeClosure: Handler<'removeClosure'> = (ctx, { params }) =>
   ctx.transaction(async (tx) => {
     const unitId = ownUnitId(ctx.actor, params.id);
-    const [closure] = await tx
-      .delete(closures)
-      .where(and(eq(closures.id, params.closureId), eq(closures.unitId, unitId)))
-      .returning();
-    const before = audited(found(closure));
+    const unit = await lockUnitForChange(tx, unitId);
+    const isIt = and(eq(closures.id, params.closureId), eq(closures.unitId, unitId));
+    const closure = found((await tx.select().from(closures).where(isIt))[0]);
+    // The time that has passed stays closed, or reports would count its slots as offered.
+    if (isOver(closure, unit, ctx.now)) return;
+    const now = localNow(unit, ctx.now);
+    if (wallTime(closure.from) < wallTime(now))
+      await tx.update(closures).set({ to: now }).where(isIt);
+    else await tx.delete(closures).where(isIt);
+    const before = audited(closure);
     await recordAudit(ctx, tx, { action: 'closure_removed', subject: { unitId }, before });
   });

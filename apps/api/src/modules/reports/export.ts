@@ -1,4 +1,5 @@
 import type { Figures } from '@kickstand/contract';
+import { reportFileName } from '@kickstand/domain/report';
 import { type CsvCell, writeCsv } from '../../csv';
 import type { Db } from '../../db/database';
 import type { Handler } from '../../http/context';
@@ -66,11 +67,12 @@ async function commentTable(db: Db, scope: Scope): Promise<CsvCell[][]> {
 export const exportReport: Handler<'exportReport'> = async ({ db }, { query }) => {
   const { table, from, to, unitId } = query;
   const scope = await readScope(db, query);
-  const filename = `report-${table}-${from}-${to}.csv`;
+  const unitName = unitId && scope.units[0]?.name;
+  const filename = reportFileName(table, query, unitName);
   if (table === 'comments') return { filename, content: writeCsv(await commentTable(db, scope)) };
 
   const { periods, units } = await readTables(db, scope);
-  const name = (unitId && units[0]?.name) || 'All units';
+  const name = unitName || 'All units';
   const rows =
     table === 'units'
       ? units.map((unit) => ({ ...unit, from, to }))

@@ -36,6 +36,28 @@ test('slots are counted by the settings that a unit had on each day', async ({ m
   expect(body.periods.map(({ slotsOffered }) => slotsOffered)).toEqual([0, 4, 4, 8, 8, 0, 0]);
 });
 
+test('a cut in capacity spares a day that is over, and never shows more than full', async ({
+  make,
+  clock,
+}) => {
+  const workshop = await make.workshop({ capacityPerSlot: 2 });
+  for (const day of ['09', '09', '10', '10']) {
+    await make.booking(workshop, { startsAt: `2027-03-${day}T10:00:00Z` });
+  }
+  const { api } = await make.admin();
+  clock.set('2027-03-09T20:00:00Z');
+  await api.updateUnit({
+    params: workshop.unit,
+    body: { hours: everyDay(['08:00', '09:00']), capacityPerSlot: 1 },
+  });
+
+  const { body } = await api.getReport({ query: { from: '2027-03-09', to: '2027-03-10' } });
+  expect(body.periods).toMatchObject([
+    { slotsUsed: 2, slotsOffered: 18 },
+    { slotsUsed: 2, slotsOffered: 1, slotUse: 1 },
+  ]);
+});
+
 test('exports hold the figures and comments, and no formula', async ({ make, clock }) => {
   const workshop = await make.workshop({ name: '=Alfama' });
   const { booking } = await make.completedBooking(workshop);

@@ -62,7 +62,8 @@ export function figuresOf(tally: Tally): Figures {
     bySource: { online, phone, walk_in },
     slotsOffered,
     slotsUsed,
-    slotUse: ratio(slotsUsed, slotsOffered),
+    // Bookings outlive a cut in capacity, but cannot fill more than there is.
+    slotUse: ratio(Math.min(slotsUsed, slotsOffered), slotsOffered),
     noShowRate: ratio(tally.missed, tally.missed + tally.kept),
     averageTurnaroundMinutes: ratio(tally.turnaroundMinutes, completed),
     ratings,

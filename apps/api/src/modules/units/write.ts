@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { isTimeZone } from '@kickstand/domain/scheduling/zone';
+import { addDays, weekdayOf } from '@kickstand/domain';
+import { isTimeZone, wallClock } from '@kickstand/domain/scheduling/zone';
 import { spellZone } from '@kickstand/domain/scheduling/zone-facts';
 import { MAX_UNITS } from '@kickstand/domain/unit';
 import { and, eq, inArray } from 'drizzle-orm';
@@ -54,11 +55,18 @@ function capacityOf(unit: UnitRow): Capacity {
   return { timezone, hours, breaks, slotMinutes, capacityPerSlot, active };
 }
 
+/** A change made after closing time has no bearing on that day. */
+function firstDayOfChange(unit: UnitRow, now: Date): string {
+  const { localDate, localTime } = wallClock(now, unit.timezone);
+  const closing = unit.hours[weekdayOf(localDate)]?.[1];
+  return closing && localTime >= closing ? addDays(localDate, 1) : localDate;
+}
+
 /** Of several changes on one day, the first knows what held before that day. */
-async function rememberCapacity(tx: Tx, unit: UnitRow, now: Date): Promise<void> {
+async function rememberCapacity(tx: Tx, unit: UnitRow, until: string): Promise<void> {
   await tx
     .insert(pastCapacities)
-    .values({ unitId: unit.id, until: withToday(unit, now).today, capacity: capacityOf(unit) })
+    .values({ unitId: unit.id, until, capacity: capacityOf(unit) })
     .onConflictDoNothing();
 }
 
@@ -74,7 +82,7 @@ export const createUnit: Handler<'createUnit'> = (ctx, { body }) =>
     }
     const unit = only(await tx.insert(units).values(values).returning());
     // Before today it offered nothing.
-    await rememberCapacity(tx, { ...unit, active: false }, ctx.now);
+    await rememberCapacity(tx, { ...unit, active: false }, withToday(unit, ctx.now).today);
     const subject = { unitId: unit.id };
     await recordAudit(ctx, tx, { action: 'unit_created', subject, after: unit });
     return withToday(unit, ctx.now);
@@ -87,7 +95,7 @@ export const updateUnit: Handler<'updateUnit'> = (ctx, { params, body }) =>
     const { id, ...values } = after;
     await tx.update(units).set(values).where(eq(units.id, id));
     if (!isDeepStrictEqual(capacityOf(before), capacityOf(after))) {
-      await rememberCapacity(tx, before, ctx.now);
+      await rememberCapacity(tx, before, firstDayOfChange(before, ctx.now));
     }
     await recordAudit(ctx, tx, { action: 'unit_changed', subject: { unitId: id }, before, after });
     return withToday(after, ctx.now);
