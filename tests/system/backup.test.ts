@@ -1,4 +1,4 @@
-import { readdirSync, statSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { bookings } from '../../apps/api/src/db/schema/bookings';
@@ -12,7 +12,7 @@ import { allRows } from '../support/tables';
 
 const backupFile = () => join(scratchFolder(), 'test.backup');
 const rowsOf = (env) => withDatabase(env, ({ database }) => allRows(database));
-const succeeds = { code: 0, output: expect.stringMatching(/^(Backed up|Restored) \d+ rows/) };
+const succeeds = { code: 0, output: expect.stringMatching(/^(Backed up|Restored) \d+ rows/m) };
 const refused = (text) => ({ code: 1, output: expect.stringMatching(`^.*${text}.*\n$`) });
 
 async function usedInstallation(kind) {
@@ -36,6 +36,9 @@ test.each([
   expect(statSync(file).mode & 0o777).toBe(0o600);
   for (const kind of targets) {
     const target = await newInstallation(kind);
+    // Having been started is not holding data.
+    if (from === 'postgres')
+      await (await startTestApp({ ...target, JWT_SECRET: undefined })).close();
     expect(await kickstand(['restore', file], target)).toEqual(succeeds);
     expect(await rowsOf(target)).toEqual(before);
     const { make } = await startTestApp(target);
@@ -43,6 +46,23 @@ test.each([
     expect(booking.protocol).toMatch(/-0003$/);
   }
 });
+
+async function expectDamageToBeReplaced(env, file) {
+  const inData = (path) => join(env.DATA_DIR, path);
+  const advice = 'damaged.*kickstand restore --replace';
+  writeFileSync(inData('database/global/pg_control'), 'spoilt');
+  expect(await kickstand(['restore', file], env)).toEqual(refused(advice));
+  rmSync(inData('database/PG_VERSION'));
+  await expect(rowsOf(env)).rejects.toThrow(new RegExp(advice));
+
+  const earlier = 'database-before-restore-2020-01-01T000000Z';
+  mkdirSync(inData(earlier));
+  const restored = await kickstand(['restore', file, '--replace'], env);
+  expect(restored).toEqual(succeeds);
+  const [kept] = restored.output.match(/\S+database-before-restore-\d\S+/);
+  expect(readFileSync(join(kept, 'global/pg_control'), 'utf8')).toBe('spoilt');
+  expect(readdirSync(env.DATA_DIR)).toContain(earlier);
+}
 
 test.each(DATABASE_KINDS)(
   'on %s, backup works while serving, and restore is careful',
@@ -54,7 +74,8 @@ test.each(DATABASE_KINDS)(
       async ({ make }) => ridersReadyToBook(make, await make.workshop({ capacityPerSlot: 30 }), 30),
       (path, init) => sendTo(server.url)(path, init),
     );
-    server = await startApiProcess(env);
+    const DATABASE_URL = env.DATABASE_URL && `${env.DATABASE_URL}?application_name=shop`;
+    server = await startApiProcess({ ...env, DATABASE_URL });
     const kept = await early.confirm();
 
     const backingUp = kickstand(['backup', file], env);
@@ -71,7 +92,8 @@ test.each(DATABASE_KINDS)(
     expect(await kickstand(['restore', file, '--replace'], env)).toEqual(refused('Stop it'));
     await server.stop();
     expect(await kickstand(['restore', file], env)).toEqual(refused('Add --replace'));
-    expect(await kickstand(['restore', file, '--replace'], env)).toEqual(succeeds);
+    if (kind === 'embedded') await expectDamageToBeReplaced(env, file);
+    else expect(await kickstand(['restore', file, '--replace'], env)).toEqual(succeeds);
 
     const rows = await withDatabase(env, ({ database }) => database.db.select().from(bookings));
     expect(rows.map(({ id }) => id)).toContain(kept.body.id);

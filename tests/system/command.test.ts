@@ -1,6 +1,8 @@
 import { chmodSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { connectPostgres } from '../../apps/api/src/db/postgres';
+import { queryOnce } from '../../apps/api/src/testing/cluster';
 import { freePort } from '../../apps/api/src/testing/programs';
 import { root } from '../../scripts/lib/run';
 import { startTestApp } from '../support/app';
@@ -18,11 +20,14 @@ async function expectRefusal(args, env, line) {
   expect(code).toBe(1);
 }
 
-test('--help names every subcommand, even with a wrong setting', async () => {
-  const { code, output } = await kickstand(['--help'], { PORT: 'eighty' });
-  expect(code).toBe(0);
-  expect(output).toMatch(/serve.*backup.*restore.*recover-admin/s);
-});
+test.each(['--help', 'help'])(
+  '%s names every subcommand, even with a wrong setting',
+  async (help) => {
+    const { code, output } = await kickstand([help], { PORT: 'eighty' });
+    expect(code).toBe(0);
+    expect(output).toMatch(/serve.*backup.*restore.*recover-admin/s);
+  },
+);
 
 test('a mistyped subcommand does not start a server', () =>
   expectRefusal(['bakup'], {}, 'There is no command "bakup"'));
@@ -40,6 +45,28 @@ test('an unreachable or missing database gets one line, without its password', a
   await expectRefusal([], { DATABASE_URL: silent }, 'Cannot reach the database.*ECONNREFUSED');
   const missing = `${await freshDatabase()}_mistyped`;
   await expectRefusal([], { DATABASE_URL: missing }, 'Cannot reach the database.*does not exist');
+});
+
+test('a database with the wrong rights, encoding, certificate or listener gets one line', async () => {
+  const url = await freshDatabase({ migrated: false });
+  const name = new URL(url).pathname.slice(1);
+  await queryOnce(url, `CREATE USER ${name}`);
+  await expectRefusal(
+    [],
+    { DATABASE_URL: url.replace('postgres@', `${name}@`) },
+    'must own the database',
+  );
+
+  await queryOnce(url, `CREATE DATABASE ${name}_ascii TEMPLATE template0 ENCODING 'SQL_ASCII'`);
+  await expect(connectPostgres(`${url}_ascii`)).rejects.toThrow("ENCODING 'UTF8'");
+  await expect(connectPostgres(`${url}?sslrootcert=missing.pem`)).rejects.toThrow(
+    /DATABASE_URL.*missing.pem/,
+  );
+  for (const databaseListenUrl of [`${url}_mistyped`, `${url}_ascii`]) {
+    await expect(connectPostgres(url, { databaseListenUrl })).rejects.toThrow(
+      'DATABASE_LISTEN_URL',
+    );
+  }
 });
 
 test('a DATA_DIR that cannot be made gets one line', async () => {

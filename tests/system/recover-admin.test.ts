@@ -2,6 +2,7 @@ import { verify } from '@node-rs/argon2';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { users } from '../../apps/api/src/db/schema/accounts';
+import { auditEntries } from '../../apps/api/src/db/schema/audit';
 import { DATABASE_KINDS, newInstallation, withDatabase } from '../support/databases';
 import { sendTo } from '../support/http';
 import { kickstand, startApiProcess } from '../support/processes';
@@ -28,9 +29,13 @@ test.each(DATABASE_KINDS)('admin access is recovered while serving: %s', async (
   expect(await oldSignIn()).toBe(401);
 
   await server.stop();
-  const [user] = await withDatabase(env, ({ database }) =>
-    database.db.select().from(users).where(eq(users.id, mechanic.id)),
+  const [[user], entries] = await withDatabase(env, ({ database: { db } }) =>
+    Promise.all([
+      db.select().from(users).where(eq(users.id, mechanic.id)),
+      db.select().from(auditEntries),
+    ]),
   );
+  expect(entries[0].changes).toContainEqual({ field: 'role', from: 'staff', to: 'admin' });
   expect(user).toMatchObject({ role: 'admin', unitId: null });
   expect(await verify(user.passwordHash, output.trim().split('\n').at(-1))).toBe(true);
 });

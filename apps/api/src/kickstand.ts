@@ -5,6 +5,7 @@ import { backUp } from './cli/backup';
 import { recoverAdmin } from './cli/recover-admin';
 import { restore } from './cli/restore';
 import { serve } from './cli/serve';
+import { missingRight } from './db/errors';
 import { createLog } from './log';
 import { OperatorError } from './operator-error';
 import { readSettings, type Settings } from './settings';
@@ -23,6 +24,7 @@ program
   .name('kickstand')
   .description(manifest.description)
   .version(manifest.version)
+  .helpCommand(true)
   .addHelpText('after', HELP_FOOTER)
   .argument('[command]')
   .usage('[command]')
@@ -58,7 +60,9 @@ program
 try {
   await program.parseAsync();
 } catch (error) {
+  const refusal = missingRight(error);
   if (error instanceof OperatorError) console.error(error.message);
+  else if (refusal) console.error(`The user in DATABASE_URL must own the database: ${refusal}.`);
   else createLog({ logLevel: 'error' }, process.stderr).fatal({ err: error }, 'unexpected failure');
   process.exit(1);
 }

@@ -30,6 +30,7 @@ test.each([
   ['SMTP_URL', 'mail.test:25'],
   ['MAIL_FROM', 'The workshop'],
   ['TRUST_PROXY', 'true'],
+  ['TRUST_PROXY', '2'],
   ['PRIVACY_URL', 'javascript:alert(1)'],
   ['LOG_LEVEL', 'loud'],
   ['JWT_SECRET', 'hunter2'],

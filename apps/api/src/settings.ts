@@ -47,6 +47,8 @@ function url(protocols: RegExp, example: string): v.GenericSchema<string> {
 }
 
 function areNetworks(list: string[]): boolean {
+  // Meant as a count of proxies, 1 would be read as the address 0.0.0.1.
+  if (list.some((entry) => /^\d+$/.test(entry))) return false;
   try {
     proxyAddr.compile(list);
     return true;

@@ -1,4 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
@@ -91,4 +91,27 @@ test('a damaged file is refused and changes nothing', async () => {
     await expect(restore()).rejects.toThrow('is not a Kickstand backup, or is damaged');
   }
   expect(await parts()).toEqual(before);
+});
+
+test("a restore that would drop someone else's objects is refused", async () => {
+  const strangers = [
+    ['public.invoices', 'CREATE TABLE invoices ()', 'DROP TABLE invoices'],
+    [
+      'erp.orders.role',
+      'CREATE SCHEMA erp; CREATE TABLE erp.orders (role public.role)',
+      'DROP SCHEMA erp CASCADE',
+    ],
+    ['drizzle.', "UPDATE drizzle.__drizzle_migrations SET hash = 'another product'", 'TABLE parts'],
+  ];
+  for (const [name, add, useAfterwards] of strangers) {
+    await execute(database.db, add);
+    await expect(restore()).rejects.toThrow(`Restoring would drop ${name}`);
+    await execute(database.db, useAfterwards);
+  }
+});
+
+test('an interrupted backup leaves no file', async () => {
+  const writing = writeBackup(database, join(folder, 'cut.backup'), AbortSignal.abort());
+  await expect(writing).rejects.toThrow('aborted');
+  expect(readdirSync(folder)).toEqual(['test.backup']);
 });

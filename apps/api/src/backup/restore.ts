@@ -4,11 +4,16 @@ import { applyMigrations, lockSchema, pendingMigrations, readMigrations } from '
 import { dropProductSchemas } from '../db/schemas';
 import { OperatorError } from '../operator-error';
 import { listTables, withoutForeignKeys } from './catalogue';
+import { findForeignObject } from './foreign-objects';
 import type { Entry } from './format';
 import type { Backup } from './read';
 
+// A server fills these merely by starting.
+const HOUSEKEEPING = ['public.secrets', 'public.due_sweep'];
+
 export async function holdsData(db: Db): Promise<boolean> {
   for (const { name } of await listTables(db)) {
+    if (HOUSEKEEPING.includes(name)) continue;
     if ((await execute(db, `SELECT FROM ${name} LIMIT 1`)).rowCount > 0) return true;
   }
   return false;
@@ -50,6 +55,12 @@ export async function restoreBackup(
   const later = pendingMigrations(migrations, header.migrations, 'The backup');
   return database.longTransaction(async (tx) => {
     await lockSchema(tx);
+    const foreign = await findForeignObject(tx, migrations);
+    if (foreign) {
+      throw new OperatorError(
+        `Restoring would drop ${foreign}, which is not Kickstand's. Restore into a database of its own.`,
+      );
+    }
     await dropProductSchemas(tx);
     await applyMigrations(tx, migrations.slice(0, header.migrations.length));
     const rowCount = await withoutForeignKeys(tx, () => load(tx, entries));

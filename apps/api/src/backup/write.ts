@@ -41,7 +41,11 @@ async function* contentsOf(tx: Tx): AsyncGenerator<Header | Entry> {
 }
 
 /** Streams every table into `file`, which appears only once it is whole. Returns the row count. */
-export async function writeBackup(database: Database, file: string): Promise<number> {
+export async function writeBackup(
+  database: Database,
+  file: string,
+  signal?: AbortSignal,
+): Promise<number> {
   let rowCount = 0;
   async function* lines(tx: Tx): AsyncGenerator<string> {
     for await (const entry of contentsOf(tx)) {
@@ -53,7 +57,9 @@ export async function writeBackup(database: Database, file: string): Promise<num
   const draft = `${file}.${process.pid}.partial`;
   try {
     await database.longTransaction((tx) =>
-      pipeline(lines(tx), createGzip(), createWriteStream(draft, { mode: 0o600, flush: true })),
+      pipeline(lines(tx), createGzip(), createWriteStream(draft, { mode: 0o600, flush: true }), {
+        signal,
+      }),
     );
     await rename(draft, file);
     return rowCount;

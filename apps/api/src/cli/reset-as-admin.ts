@@ -27,8 +27,16 @@ export async function resetAsAdmin(
   await database.transaction(async (tx) => {
     const user = await replacePassword(tx, email, passwordHash);
     if (!user) throw await noSuchAccount(tx);
-    await tx.update(users).set({ role: 'admin', unitId: null }).where(eq(users.id, user.id));
-    await recordAudit({ now }, tx, { action: 'admin_recovered', subject: { userId: user.id } });
+    const before = { role: user.role, unitId: user.unitId };
+    const after = { role: 'admin', unitId: null } as const;
+    await tx.update(users).set(after).where(eq(users.id, user.id));
+    // Equal values would leave no entry, and an administrator's new password deserves one.
+    const change = user.role === 'admin' ? {} : { before, after };
+    await recordAudit({ now }, tx, {
+      action: 'admin_recovered',
+      subject: { userId: user.id },
+      ...change,
+    });
   });
   return password;
 }

@@ -1,14 +1,59 @@
+import { existsSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { openBackup } from '../backup/read';
+import { type Backup, openBackup } from '../backup/read';
 import { holdsData, restoreBackup } from '../backup/restore';
-import { DataFolderInUse } from '../db/data-folder';
-import { connectDatabase, isEmbedded } from '../db/open';
+import { DataFolderInUse, embeddedFolder, lockDataFolder, moveFolder } from '../db/data-folder';
+import { connectDatabase } from '../db/open';
 import { hasOtherKickstands } from '../db/postgres';
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
+import { timeStamp } from './time-stamp';
 
 const stillRunning = (): OperatorError =>
   new OperatorError('A Kickstand server is using this database. Stop it before restoring.');
+
+function refuseIfInUse(error: unknown): never {
+  throw error instanceof DataFolderInUse ? stillRunning() : error;
+}
+
+async function restoreInPlace(
+  settings: Settings,
+  backup: Backup,
+  replace: boolean,
+): Promise<number> {
+  const database = await connectDatabase(settings);
+  try {
+    if (await hasOtherKickstands(database.db)) throw stillRunning();
+    if (!replace && (await holdsData(database.db))) {
+      throw new OperatorError('The database holds data already. Add --replace to discard it.');
+    }
+    return await restoreBackup(database, backup);
+  } finally {
+    await database.close();
+  }
+}
+
+/** Never opens the old database, which may be damaged, and moves it only once the new one is whole. */
+async function replaceEmbedded(settings: Settings, backup: Backup): Promise<number> {
+  const unlock = lockDataFolder(settings.dataDir);
+  const folder = embeddedFolder(settings.dataDir);
+  const draft = join(settings.dataDir, 'restore-under-way');
+  const removeDraft = (): Promise<void> => rm(draft, { recursive: true, force: true });
+  try {
+    await removeDraft();
+    const rowCount = await restoreInPlace({ ...settings, dataDir: draft }, backup, true);
+    if (existsSync(folder)) {
+      const kept = `${folder}-before-restore-${timeStamp()}`;
+      await moveFolder(folder, kept);
+      console.log(`Kept the old database in ${kept}`);
+    }
+    await moveFolder(embeddedFolder(draft), folder);
+    return rowCount;
+  } finally {
+    await removeDraft().finally(unlock);
+  }
+}
 
 export async function restore(
   settings: Settings,
@@ -16,20 +61,9 @@ export async function restore(
   { replace = false },
 ): Promise<void> {
   const backup = await openBackup(file);
-  const database = await connectDatabase(settings).catch((error: unknown) => {
-    throw error instanceof DataFolderInUse ? stillRunning() : error;
-  });
-  try {
-    if (await hasOtherKickstands(database.db)) throw stillRunning();
-    if (await holdsData(database.db)) {
-      if (!replace) {
-        throw new OperatorError('The database holds data already. Add --replace to discard it.');
-      }
-      if (isEmbedded(database))
-        await database.copyTo(join(settings.dataDir, 'database-before-restore'));
-    }
-    console.log(`Restored ${await restoreBackup(database, backup)} rows from ${file}`);
-  } finally {
-    await database.close();
-  }
+  const restoring =
+    replace && !settings.databaseUrl
+      ? replaceEmbedded(settings, backup)
+      : restoreInPlace(settings, backup, replace);
+  console.log(`Restored ${await restoring.catch(refuseIfInUse)} rows from ${file}`);
 }

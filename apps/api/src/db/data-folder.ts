@@ -20,6 +20,11 @@ function openLockFile(dataDir: string): number {
   try {
     mkdirSync(dataDir, { recursive: true });
     if (statSync(dataDir).mode & STICKY) throw new Error('it is shared; name a folder inside it');
+    const { uid } =
+      statSync(embeddedFolder(dataDir), { throwIfNoEntry: false }) ?? statSync(dataDir);
+    if (process.getuid?.() === 0 && uid !== 0) {
+      throw new Error('root would leave files that its owner cannot write; run this as the owner');
+    }
     chmodSync(dataDir, 0o700);
     return openSync(join(dataDir, 'lock'), 'a');
   } catch (error) {
@@ -43,6 +48,11 @@ async function syncToDisk(path: string): Promise<void> {
   await file.sync().finally(() => file.close());
 }
 
+export async function moveFolder(from: string, to: string): Promise<void> {
+  await rename(from, to);
+  await syncToDisk(dirname(to));
+}
+
 /** Lets `fill` make a folder under another name, so that `folder` is either whole or absent. */
 export async function createWholeFolder(
   folder: string,
@@ -53,6 +63,5 @@ export async function createWholeFolder(
   await fill(draft);
   for (const name of await readdir(draft, { recursive: true })) await syncToDisk(join(draft, name));
   await syncToDisk(draft);
-  await rename(draft, folder);
-  await syncToDisk(dirname(folder));
+  await moveFolder(draft, folder);
 }

@@ -28,6 +28,12 @@ export function violatedConstraint(error: unknown): string | undefined {
   return refusal?.code.startsWith('23') ? refusal.constraint : undefined;
 }
 
+/** Postgres's words, if it refused because its user lacks a right. */
+export function missingRight(error: unknown): string | undefined {
+  const refusal = withCauses(error).find(isPostgresError);
+  return refusal?.code === '42501' ? refusal.message : undefined;
+}
+
 // Connection failures, deadlocks, exhausted resources, statement time-outs and shutdowns; then a
 // lock time-out, an idle transaction's time-out, and a primary that has become a read-only standby.
 const PASSING_FAILURES = /^(08|40|53|57|55P03|25P03|25006)/;

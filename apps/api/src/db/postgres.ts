@@ -14,8 +14,11 @@ const OLDEST_VERSION = 15;
 const APPLICATION_NAME = 'kickstand';
 
 function clientConfig(url: string): pg.ClientConfig {
+  // pg lets the address overrule the name, by which a restore knows that a server is running.
+  const address = new URL(url);
+  address.searchParams.delete('application_name');
   return {
-    connectionString: url,
+    connectionString: url.includes('application_name') ? address.href : url,
     application_name: APPLICATION_NAME,
     connectionTimeoutMillis: STATEMENT_TIMEOUT_MS,
     keepAlive: true,
@@ -23,27 +26,47 @@ function clientConfig(url: string): pg.ClientConfig {
   };
 }
 
-/** A pooler greets its clients with a process id of its own making, not the server's. */
-async function inspectServer(url: string): Promise<{ version: number; behindPooler: boolean }> {
-  const client = new pg.Client({
-    ...clientConfig(url),
-    application_name: `${APPLICATION_NAME} probe`,
-    query_timeout: STATEMENT_TIMEOUT_MS,
-  });
-  client.on('error', () => {});
+interface Server {
+  version: number;
+  database: string;
+  encoding: string;
+  behindPooler: boolean;
+}
+
+async function inspectServer(setting: string, url: string): Promise<Server> {
+  let client: pg.Client | undefined;
   try {
+    // This reads the certificate files that the address names, so it can fail too.
+    client = new pg.Client({
+      ...clientConfig(url),
+      application_name: `${APPLICATION_NAME} probe`,
+      query_timeout: STATEMENT_TIMEOUT_MS,
+    });
+    client.on('error', () => {});
     await client.connect();
     const { rows } = await client.query(
-      "SELECT pg_backend_pid() AS pid, current_setting('server_version_num')::int / 10000 AS version",
+      `SELECT pg_backend_pid() AS pid, current_setting('server_version_num')::int / 10000 AS version,
+              current_database() AS database, current_setting('server_encoding') AS encoding`,
     );
+    const { pid, ...server } = rows[0];
+    // A pooler greets its clients with a process id of its own making, not the server's.
     const greetedBy = 'processID' in client ? client.processID : undefined;
-    return { version: rows[0].version, behindPooler: rows[0].pid !== greetedBy };
+    return { ...server, behindPooler: pid !== greetedBy };
   } catch (error) {
     // A host with several addresses fails with one error for each.
     const reason = safeMessage(error instanceof AggregateError ? error.errors[0] : error);
-    throw new OperatorError(`Cannot reach the database in DATABASE_URL: ${reason}.`);
+    throw new OperatorError(`Cannot reach the database in ${setting}: ${reason}.`);
   } finally {
-    await client.end();
+    await client?.end();
+  }
+}
+
+async function checkListenUrl(url: string, database: string): Promise<void> {
+  const server = await inspectServer('DATABASE_LISTEN_URL', url);
+  if (server.behindPooler || server.database !== database) {
+    throw new OperatorError(
+      'DATABASE_LISTEN_URL must name the same database as DATABASE_URL, without a pooler.',
+    );
   }
 }
 
@@ -51,12 +74,18 @@ export async function connectPostgres(
   url: string,
   settings: PostgresSettings = {},
 ): Promise<Database> {
-  const { version, behindPooler } = await inspectServer(url);
+  const { version, database, encoding, behindPooler } = await inspectServer('DATABASE_URL', url);
   if (version < OLDEST_VERSION) {
     throw new OperatorError(
       `DATABASE_URL points at Postgres ${version}; Kickstand needs ${OLDEST_VERSION} or newer.`,
     );
   }
+  if (encoding !== 'UTF8') {
+    throw new OperatorError(
+      `DATABASE_URL points at a database in ${encoding}; create one with ENCODING 'UTF8'.`,
+    );
+  }
+  if (settings.databaseListenUrl) await checkListenUrl(settings.databaseListenUrl, database);
   const listenUrl = settings.databaseListenUrl ?? (behindPooler ? undefined : url);
   return {
     ...openPool({
