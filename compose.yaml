@@ -1,10 +1,15 @@
 # Kickstand on Postgres, behind Caddy for HTTPS. docs/operating.md lists what goes into .env.
 name: kickstand
 
+# Docker's default driver never trims a log.
+x-logging: &rotated
+  driver: local
+
 services:
   app:
     build: .
     restart: unless-stopped
+    logging: *rotated
     stop_grace_period: 30s
     env_file: .env
     environment:
@@ -21,6 +26,7 @@ services:
   database:
     image: postgres:17
     restart: unless-stopped
+    logging: *rotated
     environment:
       POSTGRES_USER: kickstand
       POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?set it in .env}
@@ -34,6 +40,7 @@ services:
   proxy:
     image: caddy:2
     restart: unless-stopped
+    logging: *rotated
     command: caddy reverse-proxy --from ${DOMAIN:?set it in .env} --to app:3000
     ports:
       - "80:80"
