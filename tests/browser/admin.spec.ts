@@ -99,10 +99,22 @@ test('reports and ratings show a finished job, and export it', async ({ app, mak
   await button(page, 'Figures by unit').click();
   const csv = await readFile(await (await download).path(), 'utf8');
   expect(csv).toContain('"Alfama Workshop","2027-02-07","2027-03-08",1,1,');
+  expect((await download).suggestedFilename()).toContain('report-alfama-workshop-units');
+
+  const stars = page.getByRole('img', { name: /^Average stars/ });
+  await expect(stars).toContainText(/Feb.*Mar/);
+  await expect(page.getByRole('img', { name: /^No-show rate[^;]*0%$/ })).toBeVisible();
+  await page.goto('/reports?from=2020-01-01');
+  await expect(page.getByText('at most 1,096 days')).toBeVisible();
+  await expect(page.getByText('only part of a month')).toBeVisible();
+  await button(page, 'Show values: Average stars').click();
+  await expect(page.getByRole('list', { name: 'Average stars' })).toHaveText(/Mar.* to .*4$/);
+  await expectAccessible(page, 'report-values');
 
   await page.goto('/ratings');
   await page.getByRole('button', { name: /1 rating/ }).click();
   await expect(page.getByText('Quick')).toBeVisible();
+  await expect(page.getByText('Average stars')).toBeVisible();
   await expectAccessible(page, 'ratings');
 
   app.services.mail.send = () => Promise.reject(new MailError('EAUTH 535', false));

@@ -1,5 +1,6 @@
 import { type QueryOf, REPORT_TABLES } from '@kickstand/contract';
 import { addDays, isCalendarDate } from '@kickstand/domain';
+import { MAX_REPORT_DAYS, reportFileName } from '@kickstand/domain/report';
 import Download from 'lucide-react-native/icons/download';
 import { type ReactElement, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { deviceDate } from '../../i18n/calendar';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/use-go';
 import { useRefreshOnReturn } from '../../navigation/use-refresh-on-return';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { Chips } from '../../ui/Chips';
@@ -40,7 +42,12 @@ export default function ReportsScreen({ params }: ScreenProps<'Reports'>): React
   const unitId = params?.unitId;
   const today = units.find(({ id }) => id === unitId)?.today ?? deviceDate(now);
   const since = (days: number): string => addDays(today, 1 - days);
-  const [from, to] = [dateOr(since(30), params?.from), dateOr(today, params?.to)];
+  const [wanted, to] = [dateOr(since(30), params?.from), dateOr(today, params?.to)];
+  // A period that the server would refuse becomes the nearest one that it accepts.
+  const earliest = addDays(to, 1 - MAX_REPORT_DAYS);
+  const tooLong = wanted < earliest;
+  const reversed = wanted > to;
+  const from = tooLong ? earliest : reversed ? to : wanted;
   const query = useReport({ unitId, from, to });
   useRefreshOnReturn(query);
   // A new key starts the screen at its top, where the chosen unit's figures are.
@@ -94,6 +101,7 @@ export default function ReportsScreen({ params }: ScreenProps<'Reports'>): React
           onChange={(date) => go.setParams({ from: date, to: undefined })}
         />
       </Inline>
+      {tooLong && <Banner message={t('reports.shortened', { max: MAX_REPORT_DAYS })} />}
       <QueryState query={query}>
         {(report) => (
           <>
@@ -112,7 +120,11 @@ export default function ReportsScreen({ params }: ScreenProps<'Reports'>): React
             <Section title={t('reports.export')}>
               <Inline wrap>
                 {REPORT_TABLES.map((table) => (
-                  <Export key={table} {...{ table, unitId, from, to }} />
+                  <Export
+                    key={table}
+                    unitName={unitId && report.units[0]?.name}
+                    {...{ table, unitId, from, to }}
+                  />
                 ))}
               </Inline>
             </Section>
@@ -123,12 +135,15 @@ export default function ReportsScreen({ params }: ScreenProps<'Reports'>): React
   );
 }
 
-function Export(
-  query: QueryOf<'getReport'> & { table: (typeof REPORT_TABLES)[number] },
-): ReactElement {
+type ExportProps = QueryOf<'getReport'> & {
+  table: (typeof REPORT_TABLES)[number];
+  unitName: string | undefined;
+};
+
+function Export({ unitName, ...query }: ExportProps): ReactElement {
   const { t } = useTranslation('admin');
-  const { table, from, to } = query;
-  const { run, busy } = useWrite(() => saveReport(query, `report-${table}-${from}-${to}.csv`));
+  const { table } = query;
+  const { run, busy } = useWrite(() => saveReport(query, reportFileName(table, query, unitName)));
   return (
     <Button
       needsConnection

@@ -1,20 +1,33 @@
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnitRatings } from '../../data/reports';
+import { useRatingAverages, useUnitRatings } from '../../data/reports';
+import { useFormat } from '../../i18n/use-format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRefreshOnReturn } from '../../navigation/use-refresh-on-return';
 import { EmptyState } from '../../ui/EmptyState';
+import { Facts } from '../../ui/Facts';
 import { ListScreen } from '../../ui/ListScreen';
 import { RatingRow } from './RatingRow';
 
 export default function UnitRatingsScreen({ params }: ScreenProps<'UnitRatings'>): ReactElement {
   const { t } = useTranslation('admin');
   const query = useUnitRatings(params.id);
+  const format = useFormat();
+  const unit = useRatingAverages().data?.find(({ id }) => id === params.id);
   useRefreshOnReturn(query);
+  const summary = unit?.averageStars ? (
+    <Facts
+      facts={[
+        { label: t('reports.averageStars'), value: format.number(unit.averageStars, 1) },
+        { label: t('ratings.title'), value: format.number(unit.ratings) },
+      ]}
+    />
+  ) : undefined;
   return (
     <ListScreen
       query={query}
+      header={summary}
       items={query.data}
       keyOf={({ id }) => id}
       renderItem={(rating) => <RatingRow rating={rating} />}

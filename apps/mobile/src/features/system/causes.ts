@@ -4,9 +4,10 @@ type Cause = keyof typeof strings.system.cause;
 
 // The codes are nodemailer's with the mail server's status, Expo's, and the network's.
 const CAUSES: readonly [RegExp, Cause][] = [
-  [/^EAUTH|^ENOAUTH|\b53[045]$/, 'mailSignIn'],
-  [/^EENVELOPE 5/, 'addressRefused'],
   [/^ETLS|CERT/, 'insecure'],
+  [/^EAUTH|^ENOAUTH|\b53[045]$/, 'mailSignIn'],
+  [/^ESENDER 5/, 'senderRefused'],
+  [/^EENVELOPE 5/, 'addressRefused'],
   [/^(InvalidCredentials|MismatchSenderId|UNAUTHORIZED)$/, 'pushCredentials'],
   [/Rate|TOO_MANY|\b4(21|29|5\d)$/, 'busy'],
   [/^(ECONN|ESOCKET|EDNS|ETIMEDOUT|ENOTFOUND|EAI_|UND_ERR)/, 'unreachable'],

@@ -17,12 +17,27 @@ export interface ChartPoint {
   value: number;
 }
 
+/** A place on a time axis. Without a value it keeps its place, and is neither drawn nor spoken. */
+export interface SeriesPoint {
+  label: string;
+  value: number | null;
+}
+
+export function hasValue<Point extends SeriesPoint>(point: Point): point is Point & ChartPoint {
+  return point.value !== null;
+}
+
+export interface SeriesProps<Point> extends ChartProps<Point> {
+  /** Short words for the two ends of the time axis. By default, the first and last label. */
+  ends?: readonly string[];
+}
+
 export interface Plot {
   width: number;
   y(value: number): number;
 }
 
-interface ChartFrameProps extends ChartProps<ChartPoint> {
+interface ChartFrameProps extends SeriesProps<SeriesPoint> {
   range: readonly [low: number, high: number];
   children: (plot: Plot) => ReactNode;
 }
@@ -31,18 +46,19 @@ interface ChartFrameProps extends ChartProps<ChartPoint> {
 const WIDTH = 400;
 const HEIGHT = 148;
 const INSET = 9;
-const MOST_SPOKEN = 40;
+const MOST_SPOKEN = 42;
 
 /** The axes, grid lines and spoken text around a chart's marks. */
 export function ChartFrame(props: ChartFrameProps): ReactElement {
-  const { title, points, formatValue, range, children } = props;
+  const { title, points, formatValue, range, ends, children } = props;
   const { hairline } = useColours();
   const [low, high] = range;
   const y = (value: number): number =>
     INSET + (HEIGHT - 2 * INSET) * (1 - (value - low) / (high - low || 1));
-  const stride = Math.ceil(points.length / MOST_SPOKEN);
-  const spoken = points
-    .filter((_, index) => (points.length - 1 - index) % stride === 0)
+  const known = points.filter(hasValue);
+  const stride = Math.ceil(known.length / MOST_SPOKEN);
+  const spoken = known
+    .filter((_, index) => (known.length - 1 - index) % stride === 0)
     .map(({ label, value }) => `${label}: ${formatValue(value)}`);
   return (
     <View accessible role="img" aria-label={`${title}. ${spoken.join('; ')}`}>
@@ -63,9 +79,15 @@ export function ChartFrame(props: ChartFrameProps): ReactElement {
             ))}
             {children({ width: WIDTH, y })}
           </Svg>
-          <Inline justify={points.length > 1 ? 'space-between' : 'center'}>
-            <AxisLabel text={points[0]?.label} />
-            {points.length > 1 && <AxisLabel text={points.at(-1)?.label} />}
+          <Inline
+            wrap={false}
+            align="flex-start"
+            justify={points.length > 1 ? 'space-between' : 'center'}
+          >
+            <AxisLabel text={ends?.[0] ?? points[0]?.label} />
+            {points.length > 1 && (
+              <AxisLabel textAlign="right" text={ends?.[1] ?? points.at(-1)?.label} />
+            )}
           </Inline>
         </View>
       </Inline>
@@ -73,9 +95,15 @@ export function ChartFrame(props: ChartFrameProps): ReactElement {
   );
 }
 
-function AxisLabel({ text }: { text: string | undefined }): ReactElement {
+function AxisLabel({
+  text,
+  textAlign,
+}: {
+  text: string | undefined;
+  textAlign?: 'right';
+}): ReactElement {
   return (
-    <Text figures preset="caption" ink="muted">
+    <Text figures preset="caption" ink="muted" style={{ flexShrink: 1, textAlign }}>
       {text}
     </Text>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Rect } from 'react-native-svg';
 import { useColours } from '../theme';
-import { ChartFrame, type ChartPoint, type ChartProps } from './ChartFrame';
+import { ChartFrame, type SeriesPoint, type SeriesProps } from './ChartFrame';
 
 const WIDEST_COLUMN = 40;
 
@@ -13,25 +13,33 @@ function roundUp(value: number): number {
   return Math.ceil(value / step - 1e-9) * step;
 }
 
-/** Upright bars for a series in time. */
-export function ColumnChart(props: ChartProps<ChartPoint>): ReactElement {
+/** Upright bars for a series in time. One that covers less time than the rest is hollow. */
+export function ColumnChart(props: SeriesProps<SeriesPoint & { partial?: boolean }>): ReactElement {
   const { accent } = useColours();
   const { points } = props;
   return (
-    <ChartFrame {...props} range={[0, roundUp(Math.max(0, ...points.map(({ value }) => value)))]}>
+    <ChartFrame
+      {...props}
+      range={[0, roundUp(Math.max(0, ...points.map(({ value }) => value ?? 0)))]}
+    >
       {({ width, y }) => {
         const band = width / points.length;
         const thickness = Math.min(WIDEST_COLUMN, band * 0.7);
-        return points.map(({ label, value }, index) => (
-          <Rect
-            key={label}
-            x={band * (index + 0.5) - thickness / 2}
-            y={y(value)}
-            width={thickness}
-            height={y(0) - y(value)}
-            fill={accent}
-          />
-        ));
+        return points.map(
+          ({ label, value, partial }, index) =>
+            value !== null && (
+              <Rect
+                key={label}
+                x={band * (index + 0.5) - thickness / 2}
+                y={y(value)}
+                width={thickness}
+                height={y(0) - y(value)}
+                fill={accent}
+                fillOpacity={partial ? 0.2 : 1}
+                stroke={partial ? accent : 'none'}
+              />
+            ),
+        );
       }}
     </ChartFrame>
   );

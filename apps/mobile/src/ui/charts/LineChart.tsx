@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { useColours } from '../theme';
-import { ChartFrame, type ChartPoint, type ChartProps } from './ChartFrame';
+import { ChartFrame, hasValue, type SeriesPoint, type SeriesProps } from './ChartFrame';
 
-interface LineChartProps extends ChartProps<ChartPoint & { at?: number }> {
+interface LineChartProps extends SeriesProps<SeriesPoint & { at?: number }> {
   /** The ends of the value axis. By default, the least and greatest value. */
   range?: readonly [low: number, high: number];
 }
@@ -15,7 +15,7 @@ const MOST_DOTS = 40;
 export function LineChart({ range, ...props }: LineChartProps): ReactElement {
   const { accent } = useColours();
   const { points } = props;
-  const values = points.map(({ value }) => value);
+  const values = points.filter(hasValue).map(({ value }) => value);
   const first = points[0]?.at ?? 0;
   const span = (points.at(-1)?.at ?? points.length - 1) - first;
   const pen = {
@@ -28,7 +28,8 @@ export function LineChart({ range, ...props }: LineChartProps): ReactElement {
   return (
     <ChartFrame {...props} range={range ?? [Math.min(...values), Math.max(...values)]}>
       {({ width, y }) => {
-        const places = points.map(({ value, at }, index) => {
+        const places = points.flatMap(({ value, at }, index) => {
+          if (value === null) return [];
           const share = span > 0 ? ((at ?? index) - first) / span : 0.5;
           return `${MARGIN + share * (width - 2 * MARGIN)} ${y(value)}`;
         });
