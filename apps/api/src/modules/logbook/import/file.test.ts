@@ -269,12 +269,22 @@ describe('what a file leaves open is asked', () => {
     });
   });
 
-  test('the encoding, when it is not Unicode', () => {
-    const bytes = Buffer.from('Data;Descrição;Valor\n23/09/2021;Revisão;5 \x80', 'latin1');
-    expect(read(bytes).questions[0]).toMatchObject({ kind: 'encoding', line: 1 });
+  test.each([
+    ['a heading', 'Data;Descrição;Valor\n23/09/2021;Oil;5 \x80', '1 Descri\uFFFD\uFFFDo'],
+    ['a cost', 'Date;Work;Cost\r\n23/09/2021;Oil;5\xA0\x80', '2 5\uFFFD\uFFFD'],
+    ['the title', 'Costs in \x80;;\nDate;Work;Cost\n23/09/2021;Oil;5', '1 Costs in \uFFFD'],
+    [
+      'a section',
+      '##Fuel\rKm\r##Serviço\rData,Work,Valor\r2021-09-23,Oil,5 EUR',
+      '3 ##Servi\uFFFDo',
+    ],
+  ])('the encoding and nothing else, when %s is not Unicode', (_, text, place) => {
+    const bytes = Buffer.from(text, 'latin1');
+    expect(asked(read(bytes))).toEqual([`encoding ${place}`]);
+    expect(read(bytes).problems).toEqual([]);
     expect(read(bytes, { encoding: 'windows-1252' }, { currency: 'BRL' })).toMatchObject({
       questions: [],
-      entries: [{ description: 'Revisão', currency: 'EUR' }],
+      entries: [{ description: 'Oil', costMinor: 500, currency: 'EUR' }],
     });
   });
 

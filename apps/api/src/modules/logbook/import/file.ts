@@ -1,5 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import type { ColumnMapping, ImportEncoding } from '@kickstand/domain/logbook-import';
+import { Problem } from '../../../http/problem';
 import { isNotAnEntry, readCells } from './cells';
 import { mapColumns } from './columns';
 import {
@@ -31,15 +32,15 @@ export interface LogbookFile {
   readonly otherRows: readonly Row[];
 }
 
-const UNDECODED = '\uFFFD';
+const UNREAD: Table = { headings: [], headingsLine: 1, rows: [], titles: [], sectionsLeftOut: [] };
 
-function encodingQuestion(table: Table): Question | undefined {
-  const rows = [{ line: table.headingsLine, cells: table.headings }, ...table.rows];
-  for (const { line, cells } of rows) {
-    const value = cells.find((cell) => cell.includes(UNDECODED));
-    if (value) return { kind: 'encoding', code: 'import_ask_encoding', line, value };
-  }
-  return undefined;
+const isGarbled = (text: string): boolean => text.includes('\uFFFD');
+
+function encodingQuestion(text: string): Question | undefined {
+  const lines = text.split(/\r\n?|\n/);
+  const at = lines.findIndex(isGarbled);
+  const value = lines[at]?.split(/[,;\t|"]/).find(isGarbled);
+  return value ? { kind: 'encoding', code: 'import_ask_encoding', line: at + 1, value } : undefined;
 }
 
 /** Reads a rider's CSV file. While it has questions, its entries are only provisional. */
@@ -48,7 +49,11 @@ export function readLogbookFile(
   options: ImportOptions,
   background: Background,
 ): LogbookFile {
-  const table = readTable(legacyHookDecode(bytes, options.encoding ?? 'utf-8'));
+  const text = legacyHookDecode(bytes, options.encoding ?? 'utf-8');
+  if (text.includes('\0')) throw new Problem(400, 'import_not_csv');
+  const garbled = options.encoding ? undefined : encodingQuestion(text);
+  // A lost sign may be a currency or part of a heading, so garbled text proves nothing.
+  const table = garbled ? UNREAD : readTable(text);
   const { mapping, open } = mapColumns(table, options.columns ?? {});
   const readable = open.length === 0 ? table.rows : [];
   const others = new Set(readable.filter((row) => isNotAnEntry(row, table, mapping)));
@@ -64,8 +69,6 @@ export function readLogbookFile(
       line: table.headingsLine,
       value: open.join(', '),
     });
-  const garbled = options.encoding ? undefined : encodingQuestion(table);
-  if (garbled) questions.unshift(garbled);
   const { entries, problems } = readEntries(
     rows,
     conventions,
@@ -78,7 +81,7 @@ export function readLogbookFile(
     table,
     mapping,
     conventions,
-    questions,
+    questions: garbled ? [garbled] : questions,
     entries: isOwnExport ? entries : withoutBlankZeros(entries, background.readings),
     problems,
     otherRows: [...others],

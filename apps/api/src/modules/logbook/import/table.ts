@@ -98,7 +98,6 @@ function tooLong(): Problem {
 
 /** Finds the table of entries in a file's text, whatever surrounds it. */
 export function readTable(fileText: string): Table {
-  if (fileText.includes('\0')) throw new Problem(400, 'import_not_csv');
   // Lines of nothing but delimiters are emptied, as spreadsheets save them by the thousand.
   const text = fileText.replace(/\r\n?/g, '\n').replace(/^[,;\t| ]+$/gm, '');
   if (text.split(/\n+/, MAX_LINES).length === MAX_LINES) throw tooLong();

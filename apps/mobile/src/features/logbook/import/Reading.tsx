@@ -165,17 +165,15 @@ function Assumptions({
 /** A question stays where it was once answered, so that the answer can be seen and changed. */
 export function Reading(reading: ReadingProps): ReactElement {
   const [asked, setAsked] = useState<readonly Question[]>([]);
-  const { questions } = reading.report;
-  // The encoding is asked alone, since headings that become readable may settle the rest.
-  const ripe = questions[0]?.kind === 'encoding' ? questions.slice(0, 1) : questions;
-  const fresh = ripe.filter(({ kind }) => !asked.some((old) => old.kind === kind));
+  const { questions, columns } = reading.report;
+  const fresh = questions.filter(({ kind }) => !asked.some((old) => old.kind === kind));
   if (fresh.length > 0) setAsked([...asked, ...fresh]);
   return (
     <>
       {asked.map((question) => (
         <QuestionCard key={question.kind} question={question} {...reading} />
       ))}
-      <Assumptions asked={asked} {...reading} />
+      {columns.length > 0 && <Assumptions asked={asked} {...reading} />}
     </>
   );
 }
