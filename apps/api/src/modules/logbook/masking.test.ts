@@ -21,6 +21,7 @@ test.each([
     'Engine 2k, motor 3 mil reais, paint 2 grand',
     'Engine •••k, motor ••• mil reais, paint ••• grand',
   ],
+  ['Motul 7100 10W-40 4T', 'Motul ••• 10W-40 4T'],
   ['Paid 1000 service, revisão dos 450', 'Paid ••• service, revisão dos •••'],
 ])('%s is shown as %s', (typed, shown) => {
   expect(description(typed)).toBe(shown);
@@ -33,6 +34,7 @@ test.each([
   'Oil 10W-40 (3.2 l) and filter HF204',
   '2 tyres: 120/70-17 and 180/55 ZR17',
   'Brake fluid DOT 4, plugs CR9EIA-9, 12V battery',
+  'Castrol Power 1 4T 10w40, Mobil 1 20w50',
   'Valves set to 0.15 mm',
   'Revisão dos 10.000',
   'Revisão de 10 mil km',

@@ -11,9 +11,11 @@ const CREDITED =
 
 const CURRENCY =
   '(?:r|us|a|c)?\\p{Sc}|(?<!\\p{L})(?:eur|usd|gbp|brl|chf|euros?|reais|dollars?|d[oó]lares|pounds?|quid|bucks)(?!\\p{L})';
+/** An oil's grade or kind, as in `7100 10W-40 4T`, is no part of the number before it. */
+const OIL_GRADE = '\\d{1,2}[wt](?!\\p{L})';
 /** Digits with whatever joins them in an amount or a phone number, and a currency on either side. */
 const NUMBER = new RegExp(
-  `((?:${CURRENCY}) ?)?(?:\\+|\\((?=\\d+\\) ?\\d))?(\\p{Nd}+(?:(?:[ .,'/–-]|\\) ?| ?\\((?=\\d+\\) ?\\d))\\p{Nd}+)*)((?! (?:${CURRENCY})\\d) ?(?:${CURRENCY}))?`,
+  `((?:${CURRENCY}) ?)?(?:\\+|\\((?=\\d+\\) ?\\d))?(\\p{Nd}+(?:(?:[ .,'/–-]|\\) ?| ?\\((?=\\d+\\) ?\\d))(?!${OIL_GRADE})\\p{Nd}+)*)((?! (?:${CURRENCY})\\d) ?(?:${CURRENCY}))?`,
   'giu',
 );
 const TYRE_SIZE = /^\d{2,3}\/\d{2,3}([ -][12]\d)?$/;
