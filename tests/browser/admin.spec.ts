@@ -110,11 +110,15 @@ test('reports and ratings show a finished job, and export it', async ({ app, mak
   await button(page, 'Show values: Average stars').click();
   await expect(page.getByRole('list', { name: 'Average stars' })).toHaveText(/Mar.* to .*4$/);
   await expectAccessible(page, 'report-values');
+  await page.goto('/reports?from=2020-01-01&to=2020-01-31');
+  await expect(page.getByText('No bookings in this period')).toBeVisible();
 
   await page.goto('/ratings');
   await page.getByRole('button', { name: /1 rating/ }).click();
   await expect(page.getByText('Quick')).toBeVisible();
   await expect(page.getByText('Average stars')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Alfama Workshop' })).toBeVisible();
+  await expect(page.getByText(booking.protocol)).toBeVisible();
   await expectAccessible(page, 'ratings');
 
   app.services.mail.send = () => Promise.reject(new MailError('EAUTH 535', false));

@@ -10,6 +10,7 @@ import type { ChartPoint, ChartProps } from '../../ui/charts/ChartFrame';
 import { Inline } from '../../ui/Stack';
 import { statusLooks } from '../../ui/StatusBadge';
 import { Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
 import { Panel } from './Panel';
 import { TrendPanel } from './TrendPanel';
 
@@ -93,5 +94,5 @@ function BarPanel(chart: ChartProps<ChartPoint>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 140, gap: 4 },
+  tile: { flexGrow: 1, flexBasis: 136, gap: space.xs, paddingHorizontal: space.md },
 });

@@ -1,7 +1,11 @@
 import { type QueryOf, REPORT_TABLES } from '@kickstand/contract';
 import { addDays, isCalendarDate } from '@kickstand/domain';
 import { MAX_REPORT_DAYS, reportFileName } from '@kickstand/domain/report';
+import Activity from 'lucide-react-native/icons/activity';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Download from 'lucide-react-native/icons/download';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Star from 'lucide-react-native/icons/star';
 import { type ReactElement, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../data/core/clock';
@@ -16,12 +20,14 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { Chips } from '../../ui/Chips';
+import { EmptyState } from '../../ui/EmptyState';
 import { DatePicker } from '../../ui/fields/DateField';
 import { Select } from '../../ui/fields/SelectField';
 import { QueryState } from '../../ui/QueryState';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Inline, Stack } from '../../ui/Stack';
+import { Tiles } from '../../ui/Tiles';
 import { useIsWide } from '../../ui/theme';
 import { RatingRow } from './RatingRow';
 import { Headlines, ReportCharts } from './ReportCharts';
@@ -105,18 +111,19 @@ export default function ReportsScreen({ params }: ScreenProps<'Reports'>): React
       <QueryState query={query}>
         {(report) => (
           <>
-            <Headlines report={report} />
-            <ReportCharts report={report} />
-            {report.units.length > 1 && <UnitComparison units={report.units} onChoose={openUnit} />}
-            {report.latestComments.length > 0 && (
-              <Section title={t('reports.comments')}>
-                <RowGroup>
-                  {report.latestComments.map((rating) => (
-                    <RatingRow key={rating.id} rating={rating} />
-                  ))}
-                </RowGroup>
-              </Section>
+            {report.total.bookings + report.total.ratings > 0 ? (
+              <>
+                <Headlines report={report} />
+                <ReportCharts report={report} />
+              </>
+            ) : (
+              <EmptyState
+                icon={ChartColumn}
+                title={t('reports.empty')}
+                message={t('reports.emptyHint')}
+              />
             )}
+            {report.units.length > 1 && <UnitComparison units={report.units} onChoose={openUnit} />}
             <Section title={t('reports.export')}>
               <Inline wrap>
                 {REPORT_TABLES.map((table) => (
@@ -128,6 +135,15 @@ export default function ReportsScreen({ params }: ScreenProps<'Reports'>): React
                 ))}
               </Inline>
             </Section>
+            {report.latestComments.length > 0 && (
+              <Section title={t('reports.comments')}>
+                <RowGroup>
+                  {report.latestComments.map((rating) => (
+                    <RatingRow key={rating.id} rating={rating} namesUnit={!unitId} />
+                  ))}
+                </RowGroup>
+              </Section>
+            )}
           </>
         )}
       </QueryState>
@@ -160,10 +176,12 @@ function OtherTabs(): ReactElement {
   const { t } = useTranslation('admin');
   const go = useGo();
   return (
-    <Inline wrap>
-      <Button label={t('ratings.title')} onPress={() => go.tab('Ratings')} />
-      <Button label={t('audit.title')} onPress={() => go.tab('AuditLog')} />
-      <Button label={t('system.title')} onPress={() => go.tab('System')} />
-    </Inline>
+    <Tiles
+      tiles={[
+        { label: t('ratings.title'), icon: Star, onPress: () => go.tab('Ratings') },
+        { label: t('audit.title'), icon: ScrollText, onPress: () => go.tab('AuditLog') },
+        { label: t('system.title'), icon: Activity, onPress: () => go.tab('System') },
+      ]}
+    />
   );
 }

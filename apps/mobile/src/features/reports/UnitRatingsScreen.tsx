@@ -8,6 +8,7 @@ import { useRefreshOnReturn } from '../../navigation/use-refresh-on-return';
 import { EmptyState } from '../../ui/EmptyState';
 import { Facts } from '../../ui/Facts';
 import { ListScreen } from '../../ui/ListScreen';
+import { Text } from '../../ui/Text';
 import { RatingRow } from './RatingRow';
 
 export default function UnitRatingsScreen({ params }: ScreenProps<'UnitRatings'>): ReactElement {
@@ -16,14 +17,21 @@ export default function UnitRatingsScreen({ params }: ScreenProps<'UnitRatings'>
   const format = useFormat();
   const unit = useRatingAverages().data?.find(({ id }) => id === params.id);
   useRefreshOnReturn(query);
-  const summary = unit?.averageStars ? (
-    <Facts
-      facts={[
-        { label: t('reports.averageStars'), value: format.number(unit.averageStars, 1) },
-        { label: t('ratings.title'), value: format.number(unit.ratings) },
-      ]}
-    />
-  ) : undefined;
+  const summary = unit && (
+    <>
+      <Text preset="title" heading={2}>
+        {unit.name}
+      </Text>
+      {unit.averageStars !== null && (
+        <Facts
+          facts={[
+            { label: t('reports.averageStars'), value: format.number(unit.averageStars, 1) },
+            { label: t('ratings.title'), value: format.number(unit.ratings) },
+          ]}
+        />
+      )}
+    </>
+  );
   return (
     <ListScreen
       query={query}

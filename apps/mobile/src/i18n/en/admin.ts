@@ -179,6 +179,9 @@ export default {
     shortened:
       'A report covers at most {{max, number}} days, so this one starts later than you asked.',
     nothing: 'Nothing in this period.',
+    empty: 'No bookings in this period',
+    emptyHint:
+      'A booking counts on the day that it is for. To see upcoming ones, move the last day.',
     export: 'Export as CSV',
     table: {
       periods: 'Figures over time',

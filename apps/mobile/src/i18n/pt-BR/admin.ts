@@ -182,6 +182,9 @@ export default {
     shortened:
       'Um relatório abrange no máximo {{max, number}} dias, por isso este começa depois da data pedida.',
     nothing: 'Nada neste período.',
+    empty: 'Nenhum agendamento neste período',
+    emptyHint:
+      'Cada agendamento conta no dia para o qual foi marcado. Para ver os futuros, mude o último dia.',
     export: 'Exportar em CSV',
     table: {
       periods: 'Números por período',
@@ -251,6 +254,6 @@ export default {
       other: 'Não foi possível enviar',
     },
     retrying: 'Tentando de novo',
-    givenUp: 'Desistiu',
+    givenUp: 'Envio abandonado',
   },
 } satisfies Translation<typeof en>;
