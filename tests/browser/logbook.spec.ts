@@ -182,7 +182,7 @@ test('in New York, miles and dates read back as they were typed', async ({ make,
   await box(page, 'Currency').fill('jpy');
   await expectAccessible(page, 'entry');
   await button(page, 'Save').click();
-  await expect(shown(page, 'Sep 8, 2025 · 10,001 mi')).toBeVisible();
+  await expect(shown(page, '10,001 mi · Sep 8, 2025')).toBeVisible();
   await button(page, 'Change interval: Oil change').click();
   await box(page, 'Distance').fill('3000');
   await expectAccessible(page, 'interval');
@@ -198,6 +198,7 @@ test('in New York, miles and dates read back as they were typed', async ({ make,
   await row(page, /¥1,200.*Sep 8, 2025 · 10,001 mi/).click();
   await expect(button(page, 'Date: Sep 8, 2025')).toBeVisible();
   await box(page, 'Work done').fill('Oil and filter');
+  await expectAccessible(page, 'entry-edit');
   await button(page, 'Save').click();
   await row(page, /Oil and filter.*¥1,200.*Sep 8, 2025 · 10,001 mi/).click();
   await button(page, 'Delete entry').click();
@@ -213,6 +214,8 @@ test('the logbook speaks Portuguese, with its dates and numbers', async ({ make,
   await button(page, 'Importar CSV').click();
   const text = 'Data;Descrição;Custo;Km\n23.09.2021;Troca de óleo;139,25;9.135';
   await chooseFile(page, 'Escolher arquivo', Buffer.from(text, 'latin1'));
+  await expect(shown(page, 'A linha 1 tem')).toBeVisible();
+  await expect(button(page, 'Ajustar')).toHaveCount(0);
   await radio(page, 'Windows').click();
   await expect(shown(page, 'A quilometragem da moto sobe para 9.135 km.')).toBeVisible();
   await expect(page.getByText('Escolha as colunas')).toHaveCount(0);

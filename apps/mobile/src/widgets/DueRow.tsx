@@ -32,7 +32,7 @@ export function DueRow({ bike, due }: { bike: Motorcycle; due: DueService }): Re
   const { serviceTypeId, unitId } = due;
   const choices = { motorcycleId: bike.id, serviceTypeId, ...(unitId && { unitId }) };
   return (
-    <Inline gap="md" wrap style={styles.row}>
+    <Inline gap="md" wrap justify="flex-end" style={styles.row}>
       <View style={[styles.disc, { backgroundColor: wash }]}>
         <Icon glyph={icon} ink={tone} size={18} />
       </View>
@@ -57,7 +57,7 @@ export function DueRow({ bike, due }: { bike: Motorcycle; due: DueService }): Re
 }
 
 const styles = StyleSheet.create({
-  row: { paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.md },
+  row: { rowGap: 0, paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.md },
   disc: { padding: space.sm, borderRadius: 17 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 2 },
 });

@@ -37,7 +37,7 @@ function usePlanFacts({ bike, plan }: PlanProps): Fact[] {
     {
       long: true,
       label: t('due.last'),
-      value: last && joined(format.date(last.date), distance(last.mileageKm)),
+      value: last && joined(distance(last.mileageKm), format.date(last.date)),
     },
     {
       long: true,

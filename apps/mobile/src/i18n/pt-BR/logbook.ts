@@ -10,7 +10,7 @@ export default {
   byWorkshop: 'Registrado pela oficina',
   byRider: 'Registro seu',
   andMore: 'E mais {{count, number}}',
-  distanceUnit: 'O hodômetro marca em',
+  distanceUnit: 'O odômetro marca em',
   units: { km: 'Quilômetros', mi: 'Milhas' },
   deleteWarning: 'O diário dela e o link para compradores são apagados.',
   zones: {
@@ -28,9 +28,9 @@ export default {
     New_York: 'horário de Nova York',
   },
   odometer: {
-    update: 'Atualizar hodômetro',
-    reading: 'Hodômetro agora',
-    updated: 'Hodômetro atualizado',
+    update: 'Atualizar odômetro',
+    reading: 'Odômetro agora',
+    updated: 'Odômetro atualizado',
   },
   charts: {
     label: 'Gráfico',
@@ -53,7 +53,7 @@ export default {
     correctHint: 'Ela marca {{distance}}, como este registro marcava.',
     correct: 'Mudar para {{distance}}',
     keep: 'Manter {{distance}}',
-    workHint: 'Isto aparece na ficha de manutenção. Deixe nomes e preços para as anotações.',
+    workHint: 'Isto aparece na ficha de serviços. Deixe nomes e preços para as anotações.',
     serviceHint: 'O intervalo dele recomeça a partir deste registro.',
     noService: 'Nenhum serviço específico',
     notesHint: 'Só você as vê.',
@@ -72,7 +72,7 @@ export default {
     all: 'Todos os serviços e intervalos',
     estimate: 'Estimativa',
     estimateHint:
-      'São estimativas, feitas pelo último serviço e pelo quanto você roda. Mantenha o hodômetro em dia para que fiquem mais precisas.',
+      'São estimativas, feitas pelo último serviço e pelo quanto você roda. Mantenha o odômetro em dia para que fiquem mais precisas.',
     none: 'A oficina ainda não lista serviços.',
     now: '{{service}}: está na hora',
     inDistance: '{{service}} em cerca de {{distance}}',
@@ -160,9 +160,9 @@ export default {
     done_other: '{{count, number}} registros adicionados',
   },
   record: {
-    title: 'Ficha de manutenção',
+    title: 'Ficha de serviços',
     purpose: 'Comprovação para um comprador, em papel ou por link',
-    print: 'Imprimir ou salvar em PDF',
+    print: 'Imprimir ou salvar PDF',
     printed: 'Impresso em {{date}}',
     empty: 'Ainda não há trabalhos registrados',
     byOwner: 'Informado pelo proprietário',
