@@ -1,6 +1,9 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { i18n } from '../i18n/i18n';
-import { useNotificationPermission } from '../platform/notification-permission';
+import {
+  type NotificationPermission,
+  useNotificationPermission,
+} from '../platform/notification-permission';
 import { type PushDevice, push } from '../platform/push';
 import { api } from './core/api';
 import { openDraft } from './core/drafts';
@@ -24,21 +27,28 @@ function createChannel(): Promise<void> {
   return push.createChannel(i18n.t('notices:channel')).catch(() => undefined);
 }
 
-/** Shows the system's prompt. Undefined unless the person has yet to answer it. */
-function usePushPrompt(): (() => Promise<void>) | undefined {
-  const { state, request } = useNotificationPermission();
-  return state === 'undetermined' ? () => createChannel().then(request) : undefined;
+interface PushPermission extends Pick<NotificationPermission, 'state'> {
+  /** How to turn notifications on: the system's prompt while it will still show, then Settings. */
+  remedy?: { kind: 'allow' | 'openSettings'; run(): Promise<void> };
+}
+
+export function usePushPermission(): PushPermission {
+  const { state, request, openSettings } = useNotificationPermission();
+  if (state === 'undetermined')
+    return { state, remedy: { kind: 'allow', run: () => createChannel().then(request) } };
+  if (state === 'denied') return { state, remedy: { kind: 'openSettings', run: openSettings } };
+  return { state };
 }
 
 /** For the screen that confirms a booking, the moment when the reason to say yes is plain. */
 export function useAskForPush(): void {
-  const prompt = usePushPrompt();
+  const { remedy } = usePushPermission();
   const asked = useRef(false);
   useEffect(() => {
-    if (!prompt || asked.current) return;
+    if (remedy?.kind !== 'allow' || asked.current) return;
     asked.current = true;
-    void prompt();
-  }, [prompt]);
+    void remedy.run();
+  }, [remedy]);
 }
 
 /** This device as push knows it. The token may take long to come, and nothing waits for it. */

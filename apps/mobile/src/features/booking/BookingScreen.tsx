@@ -6,9 +6,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBooking, useListedBooking } from '../../data/bookings';
 import { useNow } from '../../data/core/clock';
+import { usePushPermission } from '../../data/devices';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/use-go';
-import { useNotificationPermission } from '../../platform/notification-permission';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { QueryState } from '../../ui/QueryState';
@@ -38,7 +38,6 @@ export default function BookingScreen({ params }: ScreenProps<'Booking'>): React
 function BookingContent({ booking }: { booking: BookingDetail }): ReactElement {
   const { t } = useTranslation('rider');
   const { id, status, unit } = booking;
-  const isDenied = useNotificationPermission().state === 'denied';
   const labels = { approve: t('extra.approve'), decline: t('extra.decline') };
   const firstOpen = isActive(status) ? booking.extraWork.find((work) => !work.answer) : undefined;
   const extraWork = (
@@ -51,7 +50,7 @@ function BookingContent({ booking }: { booking: BookingDetail }): ReactElement {
   );
   return (
     <>
-      {isDenied && <Banner icon={BellOffIcon} message={t('notificationsOff')} />}
+      <NotificationsOff />
       {firstOpen && extraWork}
       <BookingCard booking={booking} />
       {status === 'completed' && <RatingActions booking={booking} />}
@@ -61,6 +60,18 @@ function BookingContent({ booking }: { booking: BookingDetail }): ReactElement {
       {status === 'scheduled' && <ScheduledActions booking={booking} />}
       {status === 'in_progress' && unit.phone ? <CallButton phone={unit.phone} /> : null}
     </>
+  );
+}
+
+/** Android will ask again after a first "Don't allow", so being askable counts as off too. */
+function NotificationsOff(): ReactElement | null {
+  const { t } = useTranslation(['rider', 'accounts']);
+  const { remedy } = usePushPermission();
+  if (!remedy) return null;
+  return (
+    <Banner icon={BellOffIcon} message={t('notificationsOff')}>
+      <Button label={t(`accounts:notifications.${remedy.kind}`)} onPress={remedy.run} />
+    </Banner>
   );
 }
 

@@ -38,9 +38,13 @@ test('inside two hours the unit’s number stands beside the Cancel that is not 
   expect(dial).toHaveBeenCalledWith('tel:213456789');
 });
 
-test('with notifications denied, a banner says that the status still updates', async () => {
-  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+test.each([
+  ['for good', false, 'Open settings'],
+  ['once, after which Android will ask again', true, 'Allow notifications'],
+])('with notifications denied %s, a banner says what to do', async (_, canAskAgain, remedy) => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain });
   await open(bookingWith());
 
   expect(await screen.findByText(/status still updates while this screen is open/)).toBeTruthy();
+  expect(await button(remedy)).toBeEnabled();
 });

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { updateProfile } from '../../data/account';
 import { useUser } from '../../data/core/session';
 import { useWrite } from '../../data/core/use-write';
+import { usePushPermission } from '../../data/devices';
 import { useOnline } from '../../platform/network';
-import { useNotificationPermission } from '../../platform/notification-permission';
 import { Badge } from '../../ui/Badge';
 import { RowGroup } from '../../ui/Card';
 import { Toggle } from '../../ui/fields/Toggle';
@@ -47,14 +47,12 @@ export function NotificationSettings(): ReactElement {
 
 function PushPermission(): ReactElement {
   const { t } = useTranslation('accounts');
-  const { state, request, openSettings } = useNotificationPermission();
-  const remedy =
-    (state === 'undetermined' && { subtitle: t('notifications.allow'), onPress: request }) ||
-    (state === 'denied' && { subtitle: t('notifications.openSettings'), onPress: openSettings });
+  const { state, remedy } = usePushPermission();
   return (
     <Row
-      {...remedy}
       title={t('notifications.push')}
+      subtitle={remedy && t(`notifications.${remedy.kind}`)}
+      onPress={remedy?.run}
       trailing={state && <Badge tone={TONES[state]} label={t(`notifications.state.${state}`)} />}
     />
   );

@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { currentUser } from '../../data/core/session';
 import { tokenStore } from '../../platform/token-store';
 import { problem, userWith } from '../../testing/fake-api';
@@ -16,6 +16,9 @@ test('it shows who is signed in, and asks for a permission that was never given'
     await screen.findByText(text);
   await press(/Allow notifications/);
   await screen.findByText('Allowed');
+  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(
+    Platform.OS === 'android' ? 1 : 0,
+  );
 });
 
 test('a blocked permission leads to the phone’s settings, and staff get no rider switches', async () => {
