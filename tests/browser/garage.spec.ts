@@ -44,6 +44,7 @@ test('a motorcycle’s odometer is updated, and it is edited and deleted', async
   await expect(card(page, /Street 300.*Scheduled/)).toBeVisible();
   await expectAccessible(page, 'garage-booked');
   await card(page, /Street 300/).click();
+  await expect(button(page, 'Book maintenance')).toBeDisabled();
   await button(page, 'Edit motorcycle').click();
   await expect(button(page, 'Delete motorcycle')).toBeDisabled();
   await make.changeStatus(rider, booking, { toStatus: 'cancelled' });
@@ -53,7 +54,12 @@ test('a motorcycle’s odometer is updated, and it is edited and deleted', async
   // The garage must not need another read to show the deletion.
   await page.route('**/motorcycles', (route) => route.abort());
   await button(page, 'Delete motorcycle').click();
+  await page.route(`**/motorcycles/${bike.id}`, async (route) => {
+    const response = await route.fetch();
+    await (response.status() === 204 ? route.abort() : route.fulfill({ response }));
+  });
   await button(page, 'Delete').click();
+  await button(page, 'Retry').click();
   await expect(button(page, 'Add your first motorcycle')).toBeVisible();
   expect((await rider.api.listMotorcycles()).body.items).toEqual([]);
 });

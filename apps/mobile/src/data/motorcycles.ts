@@ -5,7 +5,9 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { api } from './core/api';
+import { isWorthRetrying, refusalOf } from './core/failure';
 import { withSaved } from './with-saved';
 
 /** A motorcycle's logbook is kept under its key, so whatever refreshes one refreshes the other. */
@@ -43,13 +45,30 @@ function changesTo(bike: Motorcycle, fields: Fields): Partial<Fields> {
   );
 }
 
+/** The motorcycle that an earlier try added, if that is what took the plate. */
+async function addedEarlier(fields: Fields, error: unknown): Promise<Motorcycle> {
+  if (refusalOf(error)?.code !== 'plate_taken') throw error;
+  const { items } = await api.listMotorcycles();
+  const added = items.find((bike) => Object.keys(changesTo(bike, fields)).length === 0);
+  if (!added) throw error;
+  return added;
+}
+
 /** An edit sends only what differs from `bike`, so an old copy cannot undo a newer reading. */
 export function useSaveMotorcycle(bike?: Motorcycle): (fields: Fields) => Promise<void> {
   const cache = useQueryClient();
+  const replyWasLost = useRef(false);
+  const add = (fields: Fields): Promise<Motorcycle> =>
+    api.createMotorcycle({ body: fields }).catch((error: unknown) => {
+      replyWasLost.current ||= isWorthRetrying(error);
+      if (refusalOf(error)) cache.invalidateQueries({ queryKey: garageKey });
+      if (!replyWasLost.current) throw error;
+      return addedEarlier(fields, error);
+    });
   return async (fields) => {
     const saved = await (bike
       ? api.updateMotorcycle({ params: bike, body: changesTo(bike, fields) })
-      : api.createMotorcycle({ body: fields }));
+      : add(fields));
     show(cache, saved);
   };
 }
@@ -67,7 +86,10 @@ export function useUpdateOdometer(
 export function useDeleteMotorcycle(id: string): () => Promise<void> {
   const cache = useQueryClient();
   return async () => {
-    await api.deleteMotorcycle({ params: { id } });
+    await api.deleteMotorcycle({ params: { id } }).catch((error: unknown) => {
+      // It has gone already, as it has when only the first try's reply was lost.
+      if (refusalOf(error)?.code !== 'not_found') throw error;
+    });
     cache.removeQueries({ queryKey: [...garageKey, id] });
     cache.setQueryData<Motorcycle[]>(garageKey, (garage) =>
       garage?.filter((bike) => bike.id !== id),

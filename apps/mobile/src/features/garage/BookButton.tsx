@@ -1,10 +1,10 @@
 import type { Motorcycle } from '@kickstand/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describe } from '../../i18n/problems';
 import { useGo } from '../../navigation/use-go';
 import { Button } from '../../ui/Button';
 
-/** A motorcycle has one active booking at most, so this leads to that one if it exists. */
 export function BookButton({
   bike,
   variant,
@@ -14,16 +14,12 @@ export function BookButton({
 }): ReactElement {
   const { t } = useTranslation('rider');
   const go = useGo();
-  const id = bike.activeBooking?.id;
-  if (id)
-    return (
-      <Button variant={variant} label={t('viewBooking')} onPress={() => go.to('Booking', { id })} />
-    );
   return (
     <Button
       variant={variant}
       label={t('book')}
       needsConnection
+      disabledReason={bike.activeBooking ? describe('motorcycle_already_booked') : undefined}
       onPress={() => go.to('Book', { motorcycleId: bike.id })}
     />
   );

@@ -3,12 +3,13 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { joined } from '../../i18n/joined';
 import { useFormat } from '../../i18n/use-format';
 import { useGo } from '../../navigation/use-go';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
-import { Inline, Stack } from '../../ui/Stack';
+import { Stack } from '../../ui/Stack';
 import { StatusBadge } from '../../ui/StatusBadge';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
@@ -25,12 +26,13 @@ interface MotorcycleCardProps {
 }
 
 export function MotorcycleCard({ bike, leads }: MotorcycleCardProps): ReactElement {
-  const { t } = useTranslation('logbook');
+  const { t } = useTranslation(['logbook', 'rider']);
   const go = useGo();
   const format = useFormat();
   const [updating, setUpdating] = useState(false);
   const { id, activeBooking: booking, nearestDue: due } = bike;
   const isBooked = booking?.serviceTypeId === due?.serviceTypeId;
+  const variant = leads ? 'filled' : undefined;
   return (
     <>
       <RowGroup>
@@ -41,11 +43,25 @@ export function MotorcycleCard({ bike, leads }: MotorcycleCardProps): ReactEleme
         </Touchable>
         {due && !isBooked && <DueRow bike={bike} due={due} />}
         <Stack gap="sm" style={styles.actions}>
-          {booking && (
-            <Text preset="label">{`${booking.serviceName} · ${format.dateTime(booking)}`}</Text>
+          {booking ? (
+            <>
+              <Text preset="label">
+                {joined(
+                  booking.serviceName,
+                  format.dateTime(booking),
+                  format.zone(booking.timezone),
+                )}
+              </Text>
+              <Button
+                variant={variant}
+                label={t('rider:viewBooking')}
+                onPress={() => go.to('Booking', { id: booking.id })}
+              />
+            </>
+          ) : (
+            <BookButton bike={bike} variant={variant} />
           )}
-          <BookButton bike={bike} variant={leads ? 'filled' : undefined} />
-          <Inline justify="space-between" style={styles.links}>
+          <View style={styles.links}>
             <Button
               needsConnection
               variant="plain"
@@ -59,7 +75,7 @@ export function MotorcycleCard({ bike, leads }: MotorcycleCardProps): ReactEleme
               label={t('title')}
               onPress={() => go.to('Logbook', { motorcycleId: id })}
             />
-          </Inline>
+          </View>
         </Stack>
       </RowGroup>
       {updating && <OdometerSheet bike={bike} onClose={() => setUpdating(false)} />}
@@ -69,6 +85,11 @@ export function MotorcycleCard({ bike, leads }: MotorcycleCardProps): ReactEleme
 
 const styles = StyleSheet.create({
   portrait: { outlineOffset: -2 },
-  links: { rowGap: 0 },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginHorizontal: -space.sm,
+  },
   actions: { padding: space.lg, paddingBottom: space.sm },
 });

@@ -68,6 +68,7 @@ export function MotorcycleForm({
           mono
           tidy={plateAsTyped}
           autoCapitalize="characters"
+          autoCorrect={false}
         />
         <TextField form={form} name="colour" label={t('colour')} />
         <NumberField form={form} name="year" label={t('year')} />
