@@ -26,6 +26,8 @@ async function addMotorcycle(page, year) {
 
 test('Add motorcycle', async ({ make, openAs }) => {
   const page = await openAs(await make.rider());
+  await expect(button(page, 'Add your first motorcycle')).toBeVisible();
+  await expectAccessible(page, 'garage-empty');
   await addMotorcycle(page, '2022');
   const card = page.getByRole('button', { name: /Street 300/ });
   await expect(card).toContainText('ABC1D23');
@@ -62,6 +64,10 @@ test('Successful booking', async ({ make, openAs }) => {
     mileageKm: 8500,
     activeBooking: { startsAt: '2027-03-09T10:00:00.000Z' },
   });
+
+  // The browser's Back leaves the finished steps behind.
+  await page.goBack();
+  await expect(page.getByRole('button', { name: /Street 300.*8,500 km/ })).toBeVisible();
 });
 
 test('Mileage below record', async ({ make, openAs }) => {
@@ -183,4 +189,10 @@ test('a rider in Chicago gets a Lisbon unit’s own days and times, labelled', a
   await expect(shown(page, /Lisbon time/)).toBeVisible();
   await expect(page.getByRole('radio', { name: /Friday.* 12 March/ })).toBeEnabled();
   await expect(page.getByRole('radio', { name: /Sunday.* 14 March/ })).toBeDisabled();
+
+  await timeOption(page, '10:00').click();
+  await button(page, 'Confirm').click();
+  await expect(shown(page, /9 March · 10:00 · Lisbon time/)).toBeVisible();
+  await page.getByRole('link', { name: /back/i }).click();
+  await expect(shown(page, /^Oil change · .*9 Mar · 10:00 · Lisbon time/)).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import type { BodyOf, Booking } from '@kickstand/contract';
 import { isActive } from '@kickstand/domain';
+import { useQueryClient } from '@tanstack/react-query';
 import { api } from './core/api';
 import { refusalOf } from './core/failure';
 import { sendOnce } from './core/send-once';
@@ -30,6 +31,14 @@ async function confirmBooking(body: Wish): Promise<Confirmed> {
 }
 
 export function useConfirmBooking(): (body: Wish) => Promise<Confirmed> {
+  const cache = useQueryClient();
   const refresh = useRefresh();
-  return (body) => confirmBooking(body).finally(refresh);
+  return (body) =>
+    confirmBooking(body)
+      .catch((error: unknown) => {
+        // The earlier steps may be offering a unit or a service that has since been withdrawn.
+        if (refusalOf(error)) cache.invalidateQueries();
+        throw error;
+      })
+      .finally(refresh);
 }

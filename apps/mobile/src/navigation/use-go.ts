@@ -32,10 +32,11 @@ export function useGo(): Go {
       to: (...[name, params]) => dispatch(StackActions.push(name, params)),
       replace: (...[name, params]) => dispatch(StackActions.replace(name, params)),
       backTo: (...[name, params]) => dispatch(StackActions.popTo(name, params)),
-      finish: (...[name, params]) =>
-        dispatch(({ routes }) =>
-          CommonActions.reset({ index: 1, routes: [routes[0] as never, { name, params }] }),
-        ),
+      finish(...[name, params]) {
+        // Not a reset, which would leave the flow's steps in a browser's history.
+        dispatch(StackActions.popToTop());
+        dispatch(StackActions.push(name, params));
+      },
       tab: (...[screen, params]) =>
         dispatch(CommonActions.navigate('Home', { screen, params }, { pop: true })),
       back() {

@@ -1,5 +1,5 @@
 import { MAX_PROBLEM_LENGTH, newBookingSchema } from '@kickstand/contract';
-import { isInCancelWindow } from '@kickstand/domain';
+import { isInCancelWindow, type MessageCode } from '@kickstand/domain';
 import CalendarClockIcon from 'lucide-react-native/icons/calendar-clock';
 import GaugeIcon from 'lucide-react-native/icons/gauge';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
@@ -28,6 +28,19 @@ import { Step } from './Step';
 import { useBookingDraft } from './use-booking-draft';
 
 const notesSchema = v.pick(newBookingSchema, ['problem', 'contactPhone']);
+
+type StepName = 'Book' | 'BookMileage' | 'BookService' | 'BookTime';
+
+/** Where each refusal can be put right. */
+const STEP_OF: Partial<Record<MessageCode, StepName>> = {
+  unit_inactive: 'Book',
+  mileage_below_last: 'BookMileage',
+  service_unavailable: 'BookService',
+  slot_taken: 'BookTime',
+  slot_not_offered: 'BookTime',
+  slot_too_soon: 'BookTime',
+  slot_too_far: 'BookTime',
+};
 
 export default function ReviewScreen({ params }: ScreenProps<'BookReview'>): ReactElement {
   const { t } = useTranslation('rider');
@@ -64,9 +77,11 @@ export default function ReviewScreen({ params }: ScreenProps<'BookReview'>): Rea
       discard();
     },
     onError(error) {
-      if (!refusalOf(error)?.code.startsWith('slot_')) return false;
+      const code = refusalOf(error)?.code;
+      const step = code && STEP_OF[code];
+      if (!step) return false;
       toast.error(describeError(error));
-      go.backTo('BookTime', params);
+      go.backTo(step, params);
       return true;
     },
   });

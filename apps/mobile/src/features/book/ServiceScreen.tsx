@@ -2,6 +2,7 @@ import { offersService } from '@kickstand/domain/scheduling/offer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServiceTypes } from '../../data/service-types';
+import { useUnits } from '../../data/units';
 import { useFormat } from '../../i18n/use-format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/use-go';
@@ -17,7 +18,8 @@ export default function ServiceScreen({ params }: ScreenProps<'BookService'>): R
   const go = useGo();
   const format = useFormat();
   const query = useServiceTypes();
-  const [{ unit, service: chosen }, update] = useBookingDraft(params.motorcycleId);
+  const [{ unit: drafted, service: chosen }, update] = useBookingDraft(params.motorcycleId);
+  const unit = useUnits().data?.find(({ id }) => id === drafted?.id) ?? drafted;
   const offered = query.data?.filter((service) => unit && offersService(unit, service));
   return (
     <Step step={3} title={t('ask.service')} subtitle={unit?.name}>

@@ -40,7 +40,7 @@ export function Step({ step, title, subtitle, footer, children }: StepProps): Re
         </Text>
         {subtitle ? <Text ink="muted">{subtitle}</Text> : null}
       </Stack>
-      {children || <Button label={t('startAgain')} onPress={() => go.tab('Garage')} />}
+      {children || <Button label={t('toGarage')} onPress={() => go.tab('Garage')} />}
     </Screen>
   );
 }

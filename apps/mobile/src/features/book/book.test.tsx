@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { bookingWith, NOW, pageOf, unit } from '../../testing/bookings';
+import { problem } from '../../testing/fake-api';
 import { renderApp } from '../../testing/render';
 
 const bike = {
@@ -28,14 +29,18 @@ const api = {
 };
 const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 
-test('five steps lead to a protocol, and only then is permission to notify asked for', async () => {
-  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
-  const { callsTo } = await renderApp('/book/bike-id/unit', { as: 'owner', now: NOW, api });
-
+async function reachReview() {
   await press('button', /Alfama Workshop/);
   await press('button', 'Continue');
   await press('button', /Oil change/);
   await press('radio', /2:00/);
+}
+
+test('five steps lead to a protocol, and only then is permission to notify asked for', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+  const { callsTo } = await renderApp('/book/bike-id/unit', { as: 'owner', now: NOW, api });
+
+  await reachReview();
   await userEvent.type(await screen.findByLabelText('Describe the problem'), 'Squeak');
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
   await press('button', 'Confirm');
@@ -54,3 +59,33 @@ test('five steps lead to a protocol, and only then is permission to notify asked
   ]);
   await waitFor(() => expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1));
 });
+
+test.each([
+  ['unit_inactive', { listUnits: pageOf() }, 'No service units available yet.'],
+  [
+    'mileage_below_last',
+    { getMotorcycle: { ...bike, mileageKm: 9000 } },
+    'The last recorded reading is 9,000 km.',
+  ],
+  [
+    'service_unavailable',
+    { listUnits: pageOf({ ...unit, serviceTypeIds: ['another'] }) },
+    'This unit offers no services yet.',
+  ],
+])(
+  'a confirm refused as %s returns to that step, brought up to date',
+  async (code, since, text) => {
+    const { replies } = await renderApp('/book/bike-id/unit', {
+      as: 'owner',
+      now: NOW,
+      api: { ...api, createBooking: () => Promise.reject(problem(409, code)) },
+    });
+    await reachReview();
+
+    Object.assign(replies, since);
+    await press('button', 'Confirm');
+
+    expect(await screen.findByText(text)).toBeTruthy();
+    expect(screen.queryByText('Step 5 of 5')).toBeNull();
+  },
+);

@@ -40,7 +40,7 @@ export default {
   review: 'Review',
   next: 'Continue',
   confirm: 'Confirm',
-  startAgain: 'Start from the first step',
+  toGarage: 'Back to My Motorcycles',
   noUnits: 'No service units available yet.',
   noServices: 'This unit offers no services yet.',
   noTimes: 'No times are free. Try another day or unit.',

@@ -43,7 +43,7 @@ export default {
   review: 'Revisão',
   next: 'Continuar',
   confirm: 'Confirmar',
-  startAgain: 'Começar pela primeira etapa',
+  toGarage: 'Voltar para Minhas motos',
   noUnits: 'Ainda não há unidades de serviço disponíveis.',
   noServices: 'Esta unidade ainda não oferece serviços.',
   noTimes: 'Não há horários livres. Tente outro dia ou outra unidade.',
