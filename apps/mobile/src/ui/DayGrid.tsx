@@ -23,7 +23,8 @@ export function DayGrid({ days, value, onChange }: DayGridProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const byDate = new Map(days.map((day) => [day.date, day]));
-  const dates = [...byDate.keys()];
+  // The window may end before its last day opens, which must not pass for a day off.
+  const dates = [...byDate.keys()].slice(0, days.at(-1)?.closed ? -1 : undefined);
   const months = new Set(dates.map((date) => `${date.slice(0, 7)}-01`));
 
   const look = (date: string): DayLook => {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useFormat } from '../i18n/use-format';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { makeStyles, radius, space, TARGET } from './theme';
+import { makeStyles, radius, space, TARGET, widths } from './theme';
 
 interface TimeGridProps<Slot> {
   slots: readonly Slot[];
@@ -21,12 +21,14 @@ export function TimeGrid<Slot extends { startsAt: string; localTime: string }>({
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
+  // Four times with AM or PM do not fit across a phone.
+  const isTight = useWindowDimensions().width < widths.narrow && format.time('10:00').length > 5;
   return (
     <View role="radiogroup" aria-label={t('calendar.time')} style={styles.grid}>
       {slots.map((slot) => {
         const chosen = slot.startsAt === value;
         return (
-          <View key={slot.startsAt} style={styles.cell}>
+          <View key={slot.startsAt} style={[styles.cell, isTight && styles.third]}>
             <Touchable
               role="radio"
               aria-checked={chosen}
@@ -47,6 +49,7 @@ export function TimeGrid<Slot extends { startsAt: string; localTime: string }>({
 const useStyles = makeStyles((colours) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { minWidth: '25%', padding: space.xs },
+  third: { minWidth: '33.3%' },
   slot: {
     minHeight: TARGET,
     justifyContent: 'center',

@@ -18,6 +18,8 @@ const looks = {
   info: { glyph: Info, ink: 'info' },
 } as const;
 
+const BELOW_HEADER = 64;
+
 const config: ToastConfig = {
   notice: ({ isVisible, props }) => isVisible && <ToastCard {...(props as Notice)} />,
 };
@@ -27,10 +29,13 @@ export function Toasts(): ReactElement {
   const notice = useAtomValue(toastAtom);
   const { top } = useSafeAreaInsets();
   useEffect(() => {
-    if (notice) Toast.show({ type: 'notice', props: notice, autoHide: false, swipeable: false });
+    // Plain news lies over the header and lets taps through, so as not to hide what it announces.
+    const topOffset = top + (notice?.action ? BELOW_HEADER : space.xs);
+    if (notice)
+      Toast.show({ type: 'notice', props: notice, topOffset, autoHide: false, swipeable: false });
     else Toast.hide();
-  }, [notice]);
-  return <Toast config={config} topOffset={top + 64} />;
+  }, [notice, top]);
+  return <Toast config={config} />;
 }
 
 function ToastCard({ kind, message, action }: Notice): ReactElement {
@@ -40,7 +45,10 @@ function ToastCard({ kind, message, action }: Notice): ReactElement {
     action?.run();
   };
   return (
-    <View role={kind === 'error' ? 'alert' : 'status'} style={styles.card}>
+    <View
+      role={kind === 'error' ? 'alert' : 'status'}
+      style={[styles.card, !action && styles.untouchable]}
+    >
       <Icon {...looks[kind]} />
       <Text preset="label" style={styles.message}>
         {message}
@@ -70,6 +78,7 @@ const useStyles = makeStyles((colours) => ({
     borderRadius: radius.card,
     borderWidth: 1,
   },
+  untouchable: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: space.md },
   action: { minHeight: TARGET, minWidth: TARGET, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -13,12 +13,14 @@ test('full and closed days say which they are, and cannot be chosen', async () =
     { date: '2027-01-30', freeSlots: 0, closed: false },
     { date: '2027-01-31', freeSlots: 0, closed: true },
     { date: '2027-02-01', freeSlots: 1, closed: false },
+    { date: '2027-02-02', freeSlots: 0, closed: true },
   ];
   await renderScreen(<DayGrid days={days} value={undefined} onChange={onChange} />);
   fireEvent.press(radio('Saturday, January 30, Full'));
   fireEvent.press(radio('Sunday, January 31, Closed'));
   fireEvent.press(radio('Monday, February 1, 1 time free'));
   expect(onChange.mock.calls).toEqual([['2027-02-01']]);
+  expect(screen.queryByRole('radio', { name: /February 2/ })).toBeNull();
 });
 
 test('the date picker moves by month and year, within its limits', async () => {

@@ -6,6 +6,7 @@ import { useBookingWrites } from '../../data/booking-writes';
 import { useBooking } from '../../data/bookings';
 import { useApiForm } from '../../data/core/use-api-form';
 import { joined } from '../../i18n/joined';
+import { Header } from '../../navigation/Header';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/use-go';
 import { toast } from '../../platform/toast';
@@ -33,6 +34,7 @@ function RatingForm({ booking }: { booking: BookingDetail }): ReactElement {
   });
   return (
     <Screen footer={<SubmitButton form={form} label={t('submit')} />}>
+      {booking.rating && <Header title={t('editRating')} />}
       <Stack gap="xs">
         <Text preset="title" heading={2}>
           {booking.serviceName}

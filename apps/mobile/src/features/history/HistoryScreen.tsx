@@ -22,31 +22,32 @@ export default function HistoryScreen({ params }: ScreenProps<'History'>): React
     value: bike.id,
     label: bike.plate,
   }));
+  const bookings = query.data?.pages.flatMap((page) => page.items);
+  const hasNone = bookings?.length === 0 && !motorcycleId && !status;
   return (
     <ListScreen
       query={query}
-      items={query.data?.pages.flatMap((page) => page.items)}
+      items={bookings}
       keyOf={(booking) => booking.id}
       renderItem={(booking) => (
         <BookingRow booking={booking} onPress={() => go.to('Booking', { id: booking.id })} />
       )}
       empty={
-        <EmptyState
-          title={t(motorcycleId || status ? 'noneMatch' : 'noBookings')}
-          message={t('emptyHistory')}
-        />
+        <EmptyState title={t(hasNone ? 'noBookings' : 'noneMatch')} message={t('emptyHistory')} />
       }
       header={
-        <Stack gap="sm">
-          <Chips
-            label={t('motorcycle')}
-            layout="scroll"
-            options={[{ value: undefined, label: t('allMotorcycles') }, ...bikes]}
-            value={motorcycleId}
-            onChange={(id) => go.setParams({ motorcycleId: id })}
-          />
-          <StatusFilter value={status} onChange={(chosen) => go.setParams({ status: chosen })} />
-        </Stack>
+        !hasNone && (
+          <Stack gap="sm">
+            <Chips
+              label={t('motorcycle')}
+              layout="scroll"
+              options={[{ value: undefined, label: t('allMotorcycles') }, ...bikes]}
+              value={motorcycleId}
+              onChange={(id) => go.setParams({ motorcycleId: id })}
+            />
+            <StatusFilter value={status} onChange={(chosen) => go.setParams({ status: chosen })} />
+          </Stack>
+        )
       }
     />
   );
