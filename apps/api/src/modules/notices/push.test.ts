@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@kickstand/domain';
 import { sql } from 'drizzle-orm';
 import { describe, expect, vi } from 'vitest';
+import { ConnectionError } from '../../db/errors';
 import { deliveries, devices } from '../../db/schema/notices';
 import { test } from '../../testing/delivery';
 import { openSecondInstance } from '../../testing/second-instance';
@@ -111,6 +112,22 @@ describe('push', () => {
       failedLastDay: 1,
       problems: [{ reason: 'HTTP 503', count: 1, retrying: false }],
     });
+  });
+
+  test.for([
+    ['an outage', new ConnectionError(new Error('Connection terminated')), 0],
+    ['a fault in the code', new TypeError('Not a function'), 1],
+  ])('is retried after %s, and logged as what it is', async ([, thrown, errors], { scene }) => {
+    const token = await scene.addPhone('phone');
+    const { push, log } = scene.api.services;
+    vi.spyOn(push, 'send').mockRejectedValueOnce(thrown);
+    const logged = vi.spyOn(log, 'error').mockImplementation(() => {});
+
+    await scene.move('in_progress');
+    await scene.wait(MINUTE);
+
+    expect(statusesAt(scene.expo, token)).toEqual(['in_progress']);
+    expect(logged).toHaveBeenCalledTimes(errors);
   });
 
   test('what waits for a device is not sent once someone else has it', async ({ scene }) => {

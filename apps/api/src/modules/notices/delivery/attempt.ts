@@ -1,4 +1,5 @@
 import { MailError } from '../../../gateways/mail/gateway';
+import { logFailure } from '../../../log';
 import type { Services } from '../../../services';
 import { mailFor } from '../wording/mail';
 import { pushFor } from '../wording/push';
@@ -16,7 +17,7 @@ export async function attempt(services: Services, parcel: Parcel): Promise<Outco
     if (err instanceof MailError) {
       return { result: err.permanent ? 'refused' : 'retry', reason: err.message };
     }
-    services.log.error({ err, noticeId: parcel.notice.id }, 'A notice could not be sent');
+    logFailure(services.log, err, 'A notice could not be sent', { noticeId: parcel.notice.id });
     return { result: 'retry', reason: 'InternalError' };
   }
 }
