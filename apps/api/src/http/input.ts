@@ -43,14 +43,14 @@ function readParams(c: HonoContext): Record<string, string> {
 }
 
 async function limitBody(c: HonoContext, maxSize: number): Promise<void> {
-  // Hono's check wraps the body in a stream, which costs more than all the rest of reading it.
-  if (Number(c.req.header('content-length')) <= maxSize && !c.req.header('transfer-encoding'))
-    return;
-  const onError = (): never => {
+  const refuse = (endsConnection: boolean): never => {
     const limit = maxSize < 2 ** 20 ? `${maxSize / 2 ** 10} kB` : `${maxSize / 2 ** 20} MB`;
-    throw new Problem(413, 'body_too_large', { values: { limit } });
+    throw new Problem(413, 'body_too_large', { values: { limit }, endsConnection });
   };
-  await bodyLimit({ maxSize, onError })(c, async () => {});
+  const length = !c.req.header('transfer-encoding') && c.req.header('content-length');
+  if (Number(length) > maxSize) refuse(false);
+  // Hono counts through a stream, which is slow, and which a refusal leaves blocking the connection.
+  if (!length) await bodyLimit({ maxSize, onError: () => refuse(true) })(c, async () => {});
 }
 
 async function readJson(c: HonoContext): Promise<unknown> {

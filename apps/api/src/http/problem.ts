@@ -12,6 +12,7 @@ interface ProblemDetails {
   readonly values?: MessageValues;
   readonly fields?: readonly FieldMessage[];
   readonly retryAfterSeconds?: number;
+  readonly endsConnection?: boolean;
 }
 
 /** A refusal that the caller should see. Throwing one rolls the transaction back. */

@@ -41,9 +41,10 @@ export function successReply(route: Route, result: unknown, headers: HeaderValue
 }
 
 export function problemReply(problem: Problem, headers: HeaderValues): Response {
-  const { retryAfterSeconds } = problem.details;
+  const { retryAfterSeconds, endsConnection } = problem.details;
   headers['content-type'] = PROBLEM_CONTENT_TYPE;
   if (retryAfterSeconds) headers['retry-after'] = String(retryAfterSeconds);
+  if (endsConnection) headers.connection = 'close';
   if (problem.status === 401) headers['www-authenticate'] = 'Bearer';
   return new Response(JSON.stringify(problem.toBody()), { status: problem.status, headers });
 }
