@@ -12,8 +12,8 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, primaryId } from './columns';
-import { SHORT_PENDING_LIST, searchKey, trigramsOf } from './search';
+import { instant, nameKey, primaryId } from './columns';
+import { SHORT_PENDING_LIST, trigramsOf } from './search';
 import { units } from './units';
 
 export const role = pgEnum('role', ROLES);
@@ -34,6 +34,7 @@ export const users = pgTable(
   {
     id: primaryId(),
     name: text().notNull(),
+    nameKey: nameKey(),
     email: text().notNull().unique('user_profiles_email'),
     passwordHash: text().notNull(),
     role: role().notNull().default('owner'),
@@ -46,9 +47,7 @@ export const users = pgTable(
   (user) => [
     check('user_profiles_staff_unit', sql`(${user.role} = 'staff') = (${user.unitId} is not null)`),
     index('user_profiles_team').on(sortName(user.name), user.id).where(isOnTeam(user.role)),
-    index('user_profiles_search')
-      .using('gin', trigramsOf(searchKey(user.name)))
-      .with(SHORT_PENDING_LIST),
+    index('user_profiles_search').using('gin', trigramsOf(user.nameKey)).with(SHORT_PENDING_LIST),
   ],
 );
 export type UserRow = typeof users.$inferSelect;

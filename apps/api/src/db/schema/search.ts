@@ -14,11 +14,11 @@ export function phoneTail(phone: SQLWrapper): SQL<string> {
   return sql`right(${searchKey(phone)}, ${sql.raw(String(PHONE_TAIL_DIGITS))})`;
 }
 
-export function holds(key: SQL, typed: string): SQL {
+export function holds(key: SQLWrapper, typed: string): SQL {
   return sql`${key} like '%' || ${searchKey(sql`${typed}::text`)} || '%'`;
 }
 
-export function trigramsOf(key: SQL): SQL {
+export function trigramsOf(key: SQLWrapper): SQL {
   return sql`(${key}) gin_trgm_ops`;
 }
 

@@ -35,7 +35,7 @@ async function isKnownRider(
 }
 
 /** A guest who calls again under the same name and number is the same guest. */
-async function guestNamed(tx: Tx, values: Omit<GuestRow, 'id'>): Promise<GuestRow> {
+async function guestNamed(tx: Tx, values: typeof guests.$inferInsert): Promise<GuestRow> {
   const isSame = (keyOf: (value: SQLWrapper) => SQL, column: PgColumn, typed: string): SQL =>
     eq(keyOf(column), keyOf(sql`${typed}::text`));
   const [known] = await tx

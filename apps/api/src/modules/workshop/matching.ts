@@ -5,7 +5,7 @@ import type { Db } from '../../db/database';
 import { users } from '../../db/schema/accounts';
 import { bookingSearchKey, bookings } from '../../db/schema/bookings';
 import { guests } from '../../db/schema/guests';
-import { holds, searchKey } from '../../db/schema/search';
+import { holds } from '../../db/schema/search';
 
 /** A name that more riders have is soon met among the unit's latest bookings. */
 export const FEW_RIDERS = 1000;
@@ -33,20 +33,20 @@ function latestKeptBy(search: Search, keeper: PgColumn, ids: SQL): SQL {
 
 /** Postgres cannot tell how common a name is, and its wrong guess is ten times slower. */
 async function latestOfRiders(db: Db, search: Search): Promise<SQL> {
-  const named = sql`select ${users.id} from ${users} where ${holds(searchKey(users.name), search.typed)}`;
+  const named = sql`select ${users.id} from ${users} where ${holds(users.nameKey, search.typed)}`;
   // Materialised, or the limit would tempt it to read every rider.
-  const { rows } = await db.execute<{ id: string }>(
-    sql`with named as materialized (${named}) select id from named limit ${FEW_RIDERS + 1}`,
-  );
-  if (rows.length > FEW_RIDERS)
-    return latestMatching(search, sql`${bookings.ownerId} in (${named})`);
-  const ids = sql.param(rows.map(({ id }) => id));
-  return latestKeptBy(search, bookings.ownerId, sql`array(select unnest(${ids}::uuid[]))`);
+  const { rows } = await db.execute<{ ids: string }>(sql`with named as materialized (${named})
+    select coalesce(array_agg(id), '{}')::text as ids
+    from (select id from named limit ${FEW_RIDERS + 1}) as first having count(*) <= ${FEW_RIDERS}`);
+  const [few] = rows;
+  return few
+    ? latestKeptBy(search, bookings.ownerId, sql`array(select unnest(${few.ids}::uuid[]))`)
+    : latestMatching(search, sql`${bookings.ownerId} in (${named})`);
 }
 
 function latestOfGuests(search: Search): SQL {
   const named = sql`array(select ${guests.id} from ${guests}
-    where ${guests.unitId} = ${search.unitId} and ${holds(searchKey(guests.name), search.typed)})`;
+    where ${guests.unitId} = ${search.unitId} and ${holds(guests.nameKey, search.typed)})`;
   return latestKeptBy(search, bookings.guestId, named);
 }
 
