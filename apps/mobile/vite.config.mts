@@ -1,11 +1,12 @@
 import { defineConfig } from 'vite';
+import { compileHint } from './scripts/compile-hint-plugin.mjs';
 import { serviceWorker } from './scripts/service-worker-plugin.mjs';
 
 // The web build. Metro makes the phone bundles; for the web it neither drops unused code nor keeps
 // what two lazy screens share out of the first download.
 export default defineConfig({
   root: 'web',
-  plugins: [serviceWorker()],
+  plugins: [compileHint(), serviceWorker()],
   define: { __DEV__: 'false', global: 'globalThis' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
@@ -20,15 +21,7 @@ export default defineConfig({
       // React Native libraries ship JSX in .js files.
       moduleTypes: { '.js': 'jsx' },
       checks: { moduleLevelDirective: false },
-      output: {
-        codeSplitting: {
-          groups: [
-            { name: 'app', tags: ['$initial'] },
-            // The rider's first screen comes as one file, and not as thirty that other screens share.
-            { name: 'garage', test: /GarageScreen/ },
-          ],
-        },
-      },
+      output: { codeSplitting: { groups: [{ name: 'app', tags: ['$initial'] }] } },
     },
   },
 });

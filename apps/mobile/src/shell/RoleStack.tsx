@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, use } from 'react';
+import { memo, type ReactElement, use } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { BesideSideBar } from '../ui/ScreenFrame';
 import { space, widths } from '../ui/theme';
@@ -20,7 +20,7 @@ function useCentredTitles(): boolean {
 }
 
 /** The role's tabs, with its other screens stacked above them. */
-export function RoleStack({ plan }: { plan: Plan }): ReactElement {
+export const RoleStack = memo(function RoleStack({ plan }: { plan: Plan }): ReactElement {
   const t = useShellStrings();
   const headerTitleAlign = useCentredTitles() ? 'center' : undefined;
   return (
@@ -40,7 +40,7 @@ export function RoleStack({ plan }: { plan: Plan }): ReactElement {
       ))}
     </Stack.Navigator>
   );
-}
+});
 
 function HomeTabs({ plan }: { plan: Plan }): ReactElement {
   const t = useShellStrings();

@@ -1,5 +1,6 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Motorbike from 'lucide-react-native/icons/motorbike';
+import GarageScreen from '../../features/garage/GarageScreen';
 import type { Area } from '../area';
 
 export const rider: Area = {
@@ -11,7 +12,8 @@ export const rider: Area = {
       order: 10,
       icon: Motorbike,
       title: (t) => t('rider:garage'),
-      load: () => import('../../features/garage/GarageScreen'),
+      // It comes with the app: it is most people's first screen, and the others share its parts.
+      load: async () => ({ default: GarageScreen }),
     },
     {
       name: 'History',
