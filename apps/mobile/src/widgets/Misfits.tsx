@@ -29,11 +29,11 @@ export function MisfitList({ misfits, onOpen }: MisfitListProps): ReactElement {
           key={booking.id}
           title={format.dateTime(booking)}
           subtitle={[booking.serviceName, booking.model].filter(Boolean).join(' · ')}
-          trailing={<Badge tone="warning" label={t(`misfits.reason.${booking.misfit}`)} />}
           onPress={onOpen && (() => onOpen(booking.id))}
         >
           <Inline wrap style={{ paddingTop: space.xs }}>
             {booking.plate ? <Plate plate={booking.plate} /> : null}
+            <Badge tone="warning" label={t(`misfits.reason.${booking.misfit}`)} />
             <Text mono preset="caption" ink="muted">
               {booking.protocol}
             </Text>

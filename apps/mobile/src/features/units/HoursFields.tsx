@@ -130,7 +130,7 @@ function Line({ start, children }: { start: ReactNode; children: ReactNode }): R
   return (
     <Inline wrap align="flex-start">
       <View style={{ width: 76 * fontScale }}>{start}</View>
-      <Inline grow align="flex-start" style={{ minWidth: Math.min(200 * fontScale, 280) }}>
+      <Inline grow gap="xs" align="flex-start" style={{ minWidth: Math.min(200 * fontScale, 280) }}>
         {children}
       </Inline>
     </Inline>

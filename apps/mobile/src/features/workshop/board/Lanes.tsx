@@ -103,8 +103,8 @@ export function LaneColumns({ query, lanes, renderJob, toolbar, empty }: LanesPr
 const styles = StyleSheet.create({
   heading: { paddingTop: space.xs },
   board: { flex: 1, gap: space.lg },
-  columns: { flex: 1, flexDirection: 'row', gap: space.sm },
+  columns: { flex: 1, flexDirection: 'row', gap: space.xs },
   column: { flex: 1, borderRadius: radius.card, overflow: 'hidden' },
   columnHead: { paddingHorizontal: space.md, paddingTop: space.sm },
-  cards: { gap: space.sm, padding: space.sm },
+  cards: { gap: space.sm, paddingHorizontal: space.xs, paddingVertical: space.sm },
 });
