@@ -46,6 +46,7 @@ export default {
     approvedExtras: 'Serviços extras aprovados: {{prices}}',
     nextDueDate: 'Próxima em',
     nextDueMileage: 'Próxima aos',
+    odometerNow: 'O hodômetro marca {{distance}}.',
     readyDate: 'Pronta em',
     readyTime: 'Pronta às',
     message: 'Mensagem',
@@ -60,6 +61,9 @@ export default {
     approvedByPhone: 'Aprovado por telefone',
     declinedByPhone: 'Recusado por telefone',
     withdraw: 'Retirar proposta',
+    noShowHint: '{{name}} não compareceu em {{when}}? Não é possível desfazer.',
+    goBack: 'Voltar',
+    chooseTime: 'Escolha um novo horário. O atual fica mantido até a mudança dar certo.',
     eraseGuest: 'Apagar cliente avulso',
     eraseGuestHint:
       'Isto remove o nome, o telefone, as motos e as anotações de {{name}} de todos os agendamentos e cancela os que estão marcados. Não é possível desfazer.',
@@ -92,7 +96,10 @@ export default {
     name: 'Nome',
     anotherBike: 'Outra moto',
     service: 'Serviço',
+    chooseService: 'Escolha um serviço.',
+    noServices: 'Esta unidade ainda não oferece serviços. Um administrador os adiciona.',
     when: 'Data e horário',
+    timeGone: '{{time}} não está livre para este serviço. Escolha outro horário.',
     startNow: 'Começar o serviço agora',
     noLift:
       'Nenhum elevador fica livre durante todo este serviço. Ainda assim é possível encaixá-lo.',

@@ -21,11 +21,12 @@ interface CustomerSearchProps {
 
 const bare = (plate: string): string => plateAsTyped(plate).replaceAll('-', '');
 
-/** The bike whose plate was searched for, or else the first that can take a booking. */
+/** The bike whose plate was searched for, or else the first, preferring one with no booking. */
 function likeliestBike({ motorcycles }: Customer, typed: string): string | undefined {
   return (
     motorcycles.find(({ plate }) => bare(plate).includes(bare(typed))) ??
-    motorcycles.find(({ booked }) => !booked)
+    motorcycles.find(({ booked }) => !booked) ??
+    motorcycles[0]
   )?.id;
 }
 

@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useApiForm } from '../../../data/core/use-api-form';
 import { useBookAtCounter } from '../../../data/counter';
 import { useUnit } from '../../../data/units';
-import { useFormat } from '../../../i18n/use-format';
+import { describe } from '../../../i18n/problems';
 import { useGo } from '../../../navigation/use-go';
 import { toast } from '../../../platform/toast';
+import { Banner } from '../../../ui/Banner';
 import { Chips } from '../../../ui/Chips';
-import { Form, SubmitButton } from '../../../ui/fields/Form';
+import { Form } from '../../../ui/fields/Form';
 import { MileageField } from '../../../ui/fields/NumberField';
 import { TextArea } from '../../../ui/fields/TextField';
 import { Screen } from '../../../ui/Screen';
@@ -18,6 +19,7 @@ import { useIsWide } from '../../../ui/theme/index';
 import { WithData } from '../../../ui/WithData';
 import { useMileageCheck } from '../../../widgets/use-mileage-check';
 import { useOwnUnitId } from '../use-own-unit-id';
+import { BookButton } from './BookButton';
 import { CustomerFields } from './CustomerFields';
 import {
   blankCounterValues,
@@ -25,7 +27,7 @@ import {
   chosenMotorcycle,
   counterFormSchema,
 } from './counter-values';
-import { WorkFields } from './WorkFields';
+import { ServiceField, WhenFields } from './WorkFields';
 
 export default function NewBookingScreen(): ReactElement {
   return (
@@ -37,7 +39,6 @@ function NewBookingForm({ unit }: { unit: Unit }): ReactElement {
   const { t } = useTranslation(['staff', 'rider']);
   const go = useGo();
   const wide = useIsWide();
-  const format = useFormat();
   const form: CounterForm = useApiForm({
     schema: counterFormSchema,
     defaults: blankCounterValues,
@@ -52,11 +53,10 @@ function NewBookingForm({ unit }: { unit: Unit }): ReactElement {
       else go.replace('StaffBooking', { id });
     },
   });
-  const [source, customer, motorcycleId, slot] = useWatch({
+  const [source, customer, motorcycleId] = useWatch({
     control: form.control,
-    name: ['source', 'customer', 'motorcycleId', 'startsAt'],
+    name: ['source', 'customer', 'motorcycleId'],
   });
-  const book = slot ? t('counter.bookFor', { when: format.dateTime(slot) }) : t('counter.book');
   const bike = chosenMotorcycle({ customer, motorcycleId });
   const checkMileage = useMileageCheck(bike?.mileageKm ? bike : undefined);
   const sources = (['phone', 'walk_in'] as const).map((value) => ({
@@ -84,11 +84,11 @@ function NewBookingForm({ unit }: { unit: Unit }): ReactElement {
     </>
   );
 
+  // The calendar gets a column to itself, so that the times beneath it need no scrolling.
+  const hasCalendar = wide && source === 'phone';
   return (
-    <Screen
-      width="wide"
-      footer={<SubmitButton form={form} label={source === 'phone' ? book : t('counter.takeIn')} />}
-    >
+    <Screen width="wide" footer={<BookButton form={form} unitId={unit.id} />}>
+      {!unit.active && <Banner tone="warning" message={describe('unit_inactive')} />}
       <Form form={form}>
         <Stack gap="xl" style={wide && { flexDirection: 'row' }}>
           <Stack gap="lg" grow={wide}>
@@ -100,11 +100,12 @@ function NewBookingForm({ unit }: { unit: Unit }): ReactElement {
               onChange={(value) => form.setValue('source', value)}
             />
             <CustomerFields form={form} unitId={unit.id} />
-            {wide && optionalFields}
+            <ServiceField form={form} unit={unit} />
+            {hasCalendar && optionalFields}
           </Stack>
           <Stack gap="lg" grow={wide}>
-            <WorkFields form={form} unit={unit} />
-            {!wide && optionalFields}
+            <WhenFields form={form} unit={unit} />
+            {!hasCalendar && optionalFields}
           </Stack>
         </Stack>
       </Form>

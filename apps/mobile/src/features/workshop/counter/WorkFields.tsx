@@ -3,11 +3,9 @@ import { offersService } from '@kickstand/domain/scheduling/offer';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useIsLiftFree } from '../../../data/counter';
 import { useServiceTypes } from '../../../data/service-types';
 import { joined } from '../../../i18n/joined';
 import { useFormat } from '../../../i18n/use-format';
-import { Banner } from '../../../ui/Banner';
 import { ChoiceField } from '../../../ui/fields/ChoiceField';
 import { FieldFrame } from '../../../ui/fields/FieldFrame';
 import { useField } from '../../../ui/fields/field';
@@ -26,39 +24,40 @@ interface WorkFieldsProps {
 
 const FITS_AS_CHIPS = 8;
 
-/** The service and, for a phone booking, its time; for a walk-in, whether a lift is free. */
-export function WorkFields({ form, unit }: WorkFieldsProps): ReactElement {
+export function ServiceField({ form, unit }: WorkFieldsProps): ReactElement {
+  const { t } = useTranslation('staff');
+  return (
+    <QueryState query={useServiceTypes()} skeleton={<Bone height={72} />}>
+      {(services) => {
+        const options = services
+          .filter((service) => offersService(unit, service))
+          .map(({ id, name }) => ({ value: id, label: name }));
+        const Field = options.length > FITS_AS_CHIPS ? SelectField : ChoiceField;
+        return (
+          <Field
+            form={form}
+            name="serviceTypeId"
+            label={t('counter.service')}
+            hint={options.length === 0 ? t('counter.noServices') : undefined}
+            options={options}
+          />
+        );
+      }}
+    </QueryState>
+  );
+}
+
+/** For a phone booking, its time; for a walk-in, whether it starts at once. */
+export function WhenFields({ form, unit }: WorkFieldsProps): ReactElement {
   const { t } = useTranslation('staff');
   const [source, serviceTypeId] = useWatch({
     control: form.control,
     name: ['source', 'serviceTypeId'],
   });
-  return (
-    <>
-      <QueryState query={useServiceTypes()} skeleton={<Bone height={72} />}>
-        {(services) => {
-          const options = services
-            .filter((service) => offersService(unit, service))
-            .map(({ id, name }) => ({ value: id, label: name }));
-          const ServiceField = options.length > FITS_AS_CHIPS ? SelectField : ChoiceField;
-          return (
-            <ServiceField
-              form={form}
-              name="serviceTypeId"
-              label={t('counter.service')}
-              options={options}
-            />
-          );
-        }}
-      </QueryState>
-      {source === 'phone' && <SlotField form={form} unit={unit} serviceTypeId={serviceTypeId} />}
-      {source === 'walk_in' && serviceTypeId && (
-        <LiftWarning unitId={unit.id} serviceTypeId={serviceTypeId} />
-      )}
-      {source === 'walk_in' && (
-        <ToggleField form={form} name="startNow" label={t('counter.startNow')} />
-      )}
-    </>
+  return source === 'phone' ? (
+    <SlotField form={form} unit={unit} serviceTypeId={serviceTypeId} />
+  ) : (
+    <ToggleField form={form} name="startNow" label={t('counter.startNow')} />
   );
 }
 
@@ -82,17 +81,4 @@ function SlotField({
       />
     </FieldFrame>
   );
-}
-
-function LiftWarning({
-  unitId,
-  serviceTypeId,
-}: {
-  unitId: string;
-  serviceTypeId: string;
-}): ReactElement | null {
-  const { t } = useTranslation('staff');
-  return useIsLiftFree(unitId, serviceTypeId) === false ? (
-    <Banner tone="warning" message={t('counter.noLift')} />
-  ) : null;
 }
