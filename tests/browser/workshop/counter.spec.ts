@@ -51,11 +51,13 @@ test('an empty form names all that it lacks, and a time just taken loses nothing
   const workshop = await make.workshop();
   const stranger = await make.rider({ name: 'Eva Nova' });
   const page = await openAs(workshop.staff, '/new-booking', {
-    viewport: DESKTOP,
+    viewport: { ...DESKTOP, height: 600 },
     serviceWorkers: 'block',
   });
+  const lastAlert = (hasText) => page.getByRole('alert').filter({ hasText }).last();
   await page.getByRole('button', { name: /^Book( for|$)/ }).click();
-  await expect(page.getByRole('alert')).toHaveCount(6);
+  await expect(page.getByRole('alert')).toHaveCount(7);
+  await expect(lastAlert('Choose a service.')).toBeInViewport();
 
   await page.route(/\/events/, (route) => route.abort());
   await page.reload();
@@ -64,9 +66,10 @@ test('an empty form names all that it lacks, and a time just taken loses nothing
   await fill(page, { Model: 'Rebel 500', Plate: 'EN-50-RB' });
   await option(page, 'Oil change').click();
   await timeOption(page, '15:00').click();
+  await option(page, 'Phone booking').scrollIntoViewIfNeeded();
   await make.booking(workshop, { startsAt: make.slot(workshop.unit, '15:00', 0) });
   await page.getByRole('button', { name: /^Book( for|$)/ }).click();
-  await expect(shown(page, 'That time was just taken')).toBeVisible();
+  await expect(lastAlert('That time was just taken')).toBeInViewport();
   await timeOption(page, '16:00').click();
   await option(page, /\b10 March/).click();
   await expect(button(page, 'Book')).toBeVisible();
@@ -76,6 +79,13 @@ test('an empty form names all that it lacks, and a time just taken loses nothing
 
   await expect(card(page, 'EN-50-RB')).toBeVisible();
   expect((await stranger.api.listMotorcycles()).body.items).toMatchObject([{ model: 'Rebel 500' }]);
+
+  const { api } = await make.admin();
+  await api.updateUnit({ params: workshop.unit, body: { active: false } });
+  await api.updateServiceType({ params: workshop.service, body: { active: false } });
+  await button(page, 'New booking').click();
+  await expect(shown(page, 'That unit is not taking bookings.')).toBeVisible();
+  await expect(shown(page, 'This unit offers no services yet.')).toBeVisible();
 });
 
 test('a guest takes their job card home and moves the bike into an account', async ({
@@ -110,6 +120,10 @@ test('staff record an answer given by phone, and erase the guest', async ({ make
   await expect(shown(page, /^Write a message/)).toBeVisible();
   await expectAccessible(page, 'update-sheet');
   await finishWith(page, 'Close');
+  await button(page, 'Reschedule').click();
+  await timeOption(page, '16:00').click();
+  await expect(shown(page, 'A guest gets no notice, so call them.')).toBeInViewport();
+  await page.goBack();
   await button(page, 'Extra work').click();
   await fill(page, { 'What needs doing': 'Rear tyre', Price: '99' });
   await expectAccessible(page, 'extra-work-sheet');
@@ -121,6 +135,10 @@ test('staff record an answer given by phone, and erase the guest', async ({ make
   await page.goto('/new-booking');
   await box(page, 'Plate').fill('aa12bb');
   await expect(shown(page, /This plate has been here before/)).toBeVisible();
+  await page.getByRole('button', { name: /João Guerreiro/ }).click();
+  await expect(shown(page, /already has an active booking/)).toBeVisible();
+  await button(page, 'Change customer').click();
+  await fill(page, { Plate: '', [FIND]: 'joao' });
   await page.getByRole('button', { name: /João Guerreiro/ }).click();
   await expect(shown(page, /already has an active booking/)).toBeVisible();
   await page.goto(`/agenda/${booking.id}`);
@@ -142,6 +160,7 @@ test('bookings that a closure hits are listed first, then moved or cancelled wit
   const page = await openAs(workshop.staff, '/closures');
   await page.getByRole('button', { name: /^Add/ }).click();
   await page.getByRole('button', { name: /First day/ }).click();
+  await expectAccessible(page, 'date-sheet');
   await option(page, /Tuesday,? 9 March/).click();
   await box(page, 'Reason').fill('Power cut');
   await box(page, 'Reason').press('Enter');
@@ -158,6 +177,10 @@ test('bookings that a closure hits are listed first, then moved or cancelled wit
   await expect(shown(page, /^Closed .*: Power cut$/)).toBeVisible();
   await expect(page.getByText('Hit by a closure')).toHaveCount(2);
   await expectAccessible(page, 'board-closed');
+  const body = { from: '2027-03-09T15:00', to: '2027-03-09T17:00', reason: 'Stocktaking' };
+  await (await make.admin()).api.createClosure({ params: workshop.unit, body });
+  await page.clock.fastForward(15_000);
+  await expect(shown(page, /^Closed .*: Stocktaking$/)).toBeVisible();
   await page.goto('/closures');
   await hit(moved).click();
   await button(page, 'Reschedule').click();
@@ -186,10 +209,17 @@ test('an administrator reads a unit’s board and its bookings, with nothing to 
 }) => {
   const workshop = await make.workshop();
   await make.guestBooking(workshop, { source: 'walk_in' });
-  const page = await openAs(await make.admin(), `/units/${workshop.unit.id}`);
+  const page = await openAs(await make.admin(), '/service-types');
+  await expect(shown(page, 'Oil change')).toBeVisible();
+  await expectAccessible(page, 'service-types');
+  await page.getByRole('tab', { name: 'Units' }).click();
+  await expect(shown(page, 'Alfama Workshop')).toBeVisible();
+  await expectAccessible(page, 'units');
+  await shown(page, 'Alfama Workshop').click();
   await button(page, 'Agenda').click();
   await card(page, 'AA-12-BB').click();
   await expect(shown(page, 'Internal notes')).toBeVisible();
+  await expectAccessible(page, 'read-only-booking');
   await expect(page.getByRole('button', { name: /Start|Cancel|Add note|New booking/ })).toHaveCount(
     0,
   );

@@ -54,7 +54,10 @@ test('a Saturday at a four-lift unit', async ({ make, openAs, setNow }) => {
       Model: 'Vespa GTS',
       Plate: 'jg-30-vs',
     });
+    await expect(timeOption(counter, '17:00')).toBeInViewport({ ratio: 1 });
+    await timeOption(counter, '17:00').click();
     await option(counter, 'Major service').click();
+    await expect(shown(counter, '17:00 is not free for this job.')).toBeInViewport();
     await expect(timeOption(counter, '12:00')).toBeVisible();
     await expect(timeOption(counter, '13:00')).toHaveCount(0);
     await expect(timeOption(counter, '16:00')).toHaveCount(0);
@@ -95,12 +98,14 @@ test('a Saturday at a four-lift unit', async ({ make, openAs, setNow }) => {
       Plate: 'OP-12-PC',
     });
     await option(counter, 'Oil change').click();
-    await expect(shown(counter, /No lift is free/)).toBeVisible();
+    await expect(shown(counter, /No lift is free/)).toBeInViewport();
     await expectAccessible(counter, 'walk-in');
 
     await counter.goBack();
     await card(counter, 'NA-39-DK').click();
     await button(counter, 'No-show').click();
+    await expect(counter.getByRole('dialog')).toContainText(/Nuno Ausente.*13 Mar/);
+    await expectAccessible(counter, 'no-show');
     await finishWith(counter, 'No-show');
     await closePane();
     await expect(card(lane(counter, 'Done'), 'NA-39-DK')).toContainText('No-show');
@@ -184,8 +189,11 @@ test('a Saturday at a four-lift unit', async ({ make, openAs, setNow }) => {
     await fill(counter, {
       'Work done': 'Major service, fork seals',
       Total: '435.50',
-      'Next due at': '18 640',
+      'Next due at': '6000',
     });
+    await button(counter.getByRole('dialog'), 'Complete').click();
+    await expect(shown(counter, 'lower than last recorded (8,640 km)')).toBeVisible();
+    await box(counter, 'Next due at').fill('18 640');
     await expectAccessible(counter, 'complete-sheet');
     await finishWith(counter, 'Complete');
     await expect(card(lane(counter, 'Done'), 'RM-70-TE')).toBeVisible();

@@ -49,19 +49,23 @@ function Reschedule({ booking }: { booking: BookingDetail }): ReactElement {
   });
   const refusal = rescheduleRefusal(booking, role, now);
   const isNew = slot && slot.startsAt !== booking.startsAt;
+  const choose = role === 'owner' ? t('reschedule.choose') : t('job.chooseTime', { ns: 'staff' });
 
   const footer = (
     <>
       {isNew && role === 'owner' && !isInCancelWindow(slot, now) && (
         <Banner tone="warning" message={t('tooLateToCancel')} />
       )}
+      {isNew && booking.guestId ? (
+        <Banner tone="warning" message={t('sheet.guestNotTold', { ns: 'staff' })} />
+      ) : null}
       <Button
         needsConnection
         variant="filled"
         label={
           isNew ? t('reschedule.moveTo', { when: format.dateTime(slot) }) : t('reschedule.title')
         }
-        disabledReason={refusal ? describe(refusal) : isNew ? undefined : t('reschedule.choose')}
+        disabledReason={refusal ? describe(refusal) : isNew ? undefined : choose}
         busy={move.busy}
         onPress={() => slot && move.run({ startsAt: slot.startsAt })}
       />

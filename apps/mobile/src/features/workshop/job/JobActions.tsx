@@ -11,6 +11,7 @@ import { useBookingWrites } from '../../../data/booking-writes';
 import { useWrite } from '../../../data/core/use-write';
 import { useEraseGuest } from '../../../data/guests';
 import { describe } from '../../../i18n/problems';
+import { useFormat } from '../../../i18n/use-format';
 import { useGo } from '../../../navigation/use-go';
 import { toast } from '../../../platform/toast';
 import { Button } from '../../../ui/Button';
@@ -63,20 +64,24 @@ export function JobActions({ booking, onSheet }: JobActionsProps): ReactElement 
 /** What cannot be undone, kept apart at the end. */
 export function FinalActions({ booking, onSheet }: JobActionsProps): ReactElement | null {
   const { t } = useTranslation('staff');
+  const format = useFormat();
   const { id, guestId, status } = booking;
+  const name = booking.customerName ?? '';
   const change = useWrite(useBookingWrites(id).changeStatus);
   const erase = useWrite(useEraseGuest(booking.unitId), {
     onSuccess: () => toast.success(t('job.guestErased')),
   });
+  // Beside "Cancel booking", a button that only says "Cancel" would seem to do that.
+  const cancelLabel = t('job.goBack');
   const isSure = (label: string, message: string): Promise<boolean> =>
-    confirm({ title: label, message, confirmLabel: label, destructive: true });
+    confirm({ title: label, message, confirmLabel: label, cancelLabel, destructive: true });
 
   const markNoShow = async (): Promise<void> => {
-    if (await isSure(t('action.noShow'), t('sheet.final')))
-      await change.run({ toStatus: 'no_show' });
+    const message = t('job.noShowHint', { name, when: format.dateTime(booking) });
+    if (await isSure(t('action.noShow'), message)) await change.run({ toStatus: 'no_show' });
   };
   const eraseGuest = async (): Promise<void> => {
-    const message = t('job.eraseGuestHint', { name: booking.customerName ?? '' });
+    const message = t('job.eraseGuestHint', { name });
     if (guestId && (await isSure(t('job.eraseGuest'), message))) await erase.run(guestId);
   };
 

@@ -54,7 +54,7 @@ export function PrintJobCardButton({ booking }: { booking: BookingDetail }): Rea
     const body = html`
       <h1>${t('card.title')} <span class="mono">${protocol}</span></h1>
       <div class="muted">${joined(unit.name, `${unit.addressText}, ${unit.city}`, unit.phone)}</div>
-      <table>${facts().map(([label, value]) => value && html`<tr><th>${label}</th><td>${value}</td></tr>`)}</table>
+      <table>${facts().map(([label, value]) => value && html`<tr><th>${label}</th><td style="white-space: pre-line">${value}</td></tr>`)}</table>
       ${guestId && invitation(await issueClaimCode(id))}`;
     await print({ title: protocol, language: i18n.language, body });
   });

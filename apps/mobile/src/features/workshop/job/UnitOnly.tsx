@@ -55,7 +55,7 @@ export function UnitOnly({ booking, canWrite }: UnitOnlyProps): ReactElement {
                     title={serviceName}
                     subtitle={joined(
                       format.date(localDate),
-                      format.distance(mileageKm, booking.distanceUnit),
+                      mileageKm > 0 && format.distance(mileageKm, booking.distanceUnit),
                       workDone,
                     )}
                     onPress={() => go.to('StaffBooking', { id })}
