@@ -1,4 +1,4 @@
-import { readProtocol } from '@kickstand/domain/search';
+import { isSearchable, readProtocol } from '@kickstand/domain/search';
 import { type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from '../../db/database';
@@ -14,6 +14,17 @@ interface Search {
   readonly unitId: string;
   readonly typed: string;
   readonly limit: number;
+}
+
+/** Each word counts by itself, since people leave out middle names and put surnames first. */
+function isNamed(nameKey: PgColumn, { typed }: Search): SQL {
+  const words = typed.split(/[\s,]+/);
+  // The index needs one word that could be searched for alone.
+  const parts = words.some(isSearchable) ? words : [typed];
+  return sql.join(
+    parts.map((part) => holds(nameKey, part)),
+    sql` and `,
+  );
 }
 
 function latest({ unitId, limit }: Search, matches: SQL, order: SQL): SQL {
@@ -33,7 +44,7 @@ function latestKeptBy(search: Search, keeper: PgColumn, ids: SQL): SQL {
 
 /** Postgres cannot tell how common a name is, and its wrong guess is ten times slower. */
 async function latestOfRiders(db: Db, search: Search): Promise<SQL> {
-  const named = sql`select ${users.id} from ${users} where ${holds(users.nameKey, search.typed)}`;
+  const named = sql`select ${users.id} from ${users} where ${isNamed(users.nameKey, search)}`;
   // Materialised, or the limit would tempt it to read every rider.
   const { rows } = await db.execute<{ ids: string }>(sql`with named as materialized (${named})
     select coalesce(array_agg(id), '{}')::text as ids
@@ -46,7 +57,7 @@ async function latestOfRiders(db: Db, search: Search): Promise<SQL> {
 
 function latestOfGuests(search: Search): SQL {
   const named = sql`array(select ${guests.id} from ${guests}
-    where ${guests.unitId} = ${search.unitId} and ${holds(guests.nameKey, search.typed)})`;
+    where ${guests.unitId} = ${search.unitId} and ${isNamed(guests.nameKey, search)})`;
   return latestKeptBy(search, bookings.guestId, named);
 }
 

@@ -32,10 +32,20 @@ test('a search finds part of a plate, protocol, name or phone, however typed, in
   ]) {
     expect(await found(q), q).toEqual([online.id]);
   }
-  for (const q of ['aa12', 'A-12-B', 'joao', 'Guerr', '933000', '+351 933']) {
+  for (const q of [
+    'aa12',
+    'A-12-B',
+    'joao',
+    'Guerr',
+    'Guerreiro, João',
+    'jo guerr',
+    '933000',
+    '+351 933',
+  ]) {
     expect(await found(q), q).toEqual([guest.id]);
   }
   expect(await found('MNT')).toEqual([guest.id, online.id]);
+  expect(await found('Inês Guerreiro')).toEqual([]);
   expect(await found(elsewhere.protocol)).toEqual([]);
   expect(await found('a%2_b\\b')).toEqual([]);
   expect((await search('a-%')).errors).toMatchObject([{ field: 'q', code: 'search_too_short' }]);
