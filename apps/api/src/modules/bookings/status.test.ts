@@ -39,6 +39,17 @@ describe('changing a status', () => {
     });
   });
 
+  test('refuses a next service that lies behind the motorcycle', async ({ make }) => {
+    const workshop = await make.workshop();
+    const { booking } = await make.booking(workshop);
+    await change(workshop.staff, booking, { toStatus: 'in_progress', mileageKm: 8530 });
+    const errorsOf = async (nextDue) =>
+      (await change(workshop.staff, booking, { toStatus: 'completed', ...nextDue })).body.errors;
+
+    expect(await errorsOf({ nextDueKm: 6000 })).toMatchObject([{ field: 'nextDueKm' }]);
+    expect(await errorsOf({ nextDueDate: '2026-09-01' })).toMatchObject([{ field: 'nextDueDate' }]);
+  });
+
   test('of simultaneous transitions one wins', async ({ make }) => {
     const workshop = await make.workshop();
     const { rider, booking } = await make.booking(workshop);

@@ -1,4 +1,5 @@
-import { type BookingStatus, transitionRefusal } from '@kickstand/domain';
+import { type BookingStatus, mileageRefusal, transitionRefusal } from '@kickstand/domain';
+import { wallClock } from '@kickstand/domain/scheduling/zone';
 import { eq } from 'drizzle-orm';
 import type { Tx } from '../../db/database';
 import { only } from '../../db/rows';
@@ -54,6 +55,18 @@ export async function currencyOfUnit(tx: Tx, unitId: string, field: string): Pro
   return currency;
 }
 
+/** A next service that lies behind the motorcycle would tell its rider that it is due already. */
+function checkNextDue(
+  booking: BookingRow,
+  { nextDueKm, nextDueDate }: StatusChange,
+  now: Date,
+): void {
+  const tooLow = nextDueKm != null && mileageRefusal(nextDueKm, { ...booking, distanceUnit: 'km' });
+  if (tooLow) throw fieldProblem('nextDueKm', tooLow);
+  if (nextDueDate && nextDueDate < wallClock(now, booking.timezone).localDate)
+    throw fieldProblem('nextDueDate', { code: 'due_date_past' });
+}
+
 /** What is recorded along with each status. */
 async function particularsOf(
   { actor, now }: Context,
@@ -72,6 +85,7 @@ async function particularsOf(
     return { mileageKm };
   }
   if (toStatus === 'completed') {
+    checkNextDue(booking, change, now);
     const currency =
       totalMinor == null ? null : await currencyOfUnit(tx, booking.unitId, 'totalMinor');
     return { workDone, totalMinor, currency, nextDueDate, nextDueKm };

@@ -6,6 +6,7 @@ export const staff = {
   only_walk_in_starts: 'Only a walk-in can start at once.',
   booking_finished: 'This booking is finished, so that can no longer be done.',
   update_empty: 'Write a message, or change the parts wait or the ready time.',
+  due_date_past: 'That date has passed.',
   ready_time_past: 'Choose a time that is still ahead.',
   too_many_entries: 'A booking holds at most {{max}} of these.',
   already_answered: 'This extra work has already been answered, and an answer is final.',

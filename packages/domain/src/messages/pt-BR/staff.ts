@@ -8,6 +8,7 @@ export const staff: typeof english = {
   only_walk_in_starts: 'Só um encaixe pode começar na hora.',
   booking_finished: 'Este agendamento foi encerrado, e isso não pode mais ser feito.',
   update_empty: 'Escreva uma mensagem ou altere a espera por peças ou a previsão de entrega.',
+  due_date_past: 'Essa data já passou.',
   ready_time_past: 'Escolha um horário que ainda não passou.',
   too_many_entries: 'Um agendamento comporta no máximo {{max}} destes itens.',
   already_answered: 'Este serviço extra já foi respondido, e a resposta é definitiva.',
