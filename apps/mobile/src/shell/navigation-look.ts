@@ -1,11 +1,11 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useColorScheme } from 'react-native';
 import { type, useColours, weights } from '../ui/theme';
+import { useIsDark } from '../ui/theme/scheme';
 
 export function useNavigationTheme(): Theme {
   const colours = useColours();
-  const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const base = useIsDark() ? DarkTheme : DefaultTheme;
   return useMemo(
     () => ({
       ...base,

@@ -1,5 +1,6 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { type Colours, dark, light } from './colours';
+import { useIsDark } from './scheme';
 
 export type { Colours, Tone } from './colours';
 export { monospace, type, useTextWidth, weights } from './type';
@@ -15,7 +16,7 @@ const COUNTER_WIDTH = 900;
 export type Space = keyof typeof space;
 
 export function useColours(): Colours {
-  return useColorScheme() === 'dark' ? dark : light;
+  return useIsDark() ? dark : light;
 }
 
 /** Whether there is room for a side bar and a list beside its detail. */
@@ -23,13 +24,16 @@ export function useIsWide(): boolean {
   return useWindowDimensions().width >= COUNTER_WIDTH;
 }
 
-/** Builds a style sheet for light and one for dark, and returns the hook that picks between them. */
+/** Returns a hook that gives the light or the dark style sheet, each built when first needed. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colours: Colours) => Styles,
 ): () => Styles {
-  const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) };
+  const sheets = new Map<Colours, Styles>();
   // biome-ignore lint/correctness/noComponentHookFactories: only ever called at module level
   return function useStyles() {
-    return useColorScheme() === 'dark' ? sheets.dark : sheets.light;
+    const colours = useColours();
+    const sheet = sheets.get(colours) ?? StyleSheet.create(build(colours));
+    sheets.set(colours, sheet);
+    return sheet;
   };
 }
