@@ -1,5 +1,5 @@
 import type { Locale } from '@kickstand/domain';
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useAtomValue } from 'jotai';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
@@ -35,6 +35,11 @@ async function catchUp(online: boolean, language: Locale): Promise<void> {
   await keepLocaleInStep(language);
 }
 
+/** The saved copy takes a moment to read; drawing skeletons first would take longer. */
+function OnceRestored({ children }: { children: ReactNode }): ReactNode {
+  return useIsRestoring() ? null : children;
+}
+
 function AccountCache({ children }: { children: ReactNode }): ReactElement {
   const [client] = useState(createQueryClient);
   const [persistence] = useState(() => persistenceFor(currentUser()));
@@ -48,7 +53,7 @@ function AccountCache({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => onChangeElsewhere(SESSION_KEY, readSavedSession), []);
   return (
     <PersistQueryClientProvider client={client} persistOptions={persistence}>
-      {children}
+      <OnceRestored>{children}</OnceRestored>
     </PersistQueryClientProvider>
   );
 }
