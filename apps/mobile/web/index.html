@@ -11,7 +11,9 @@
     <link rel="icon" href="/favicon.svg" type="image/svg+xml">
     <link rel="apple-touch-icon" href="/icon-192.png">
     <link rel="manifest" href="/manifest.webmanifest">
+    <link rel="preload" href="../../../node_modules/@fontsource-variable/inter/files/inter-latin-wght-normal.woff2" as="font" type="font/woff2" crossorigin>
     <style>
+      @font-face { font-family: Inter; font-weight: 100 900; font-display: swap; src: url("../../../node_modules/@fontsource-variable/inter/files/inter-latin-wght-normal.woff2"); }
       :root { --ground: #F3F3F1; --accent: #B4430E; }
       @media (prefers-color-scheme: dark) { :root { --ground: #121315; --accent: #F2803F; } }
       html, body, #root { height: 100%; margin: 0; }

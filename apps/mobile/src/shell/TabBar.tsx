@@ -117,7 +117,9 @@ const useStyles = makeStyles((colours) => ({
   bottomBar: { backgroundColor: colours.surface, borderTopWidth: 1, borderColor: colours.hairline },
   list: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: widths.readable },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TARGET,
     minHeight: 58,
     alignItems: 'center',
     justifyContent: 'center',

@@ -47,7 +47,7 @@ function ToastCard({ kind, message, action }: Notice): ReactElement {
   return (
     <View
       role={kind === 'error' ? 'alert' : 'status'}
-      style={[styles.card, !action && styles.untouchable]}
+      style={[styles.card, !action && styles.overHeader]}
     >
       <Icon {...looks[kind]} />
       <Text preset="label" style={styles.message}>
@@ -78,7 +78,8 @@ const useStyles = makeStyles((colours) => ({
     borderRadius: radius.card,
     borderWidth: 1,
   },
-  untouchable: { pointerEvents: 'none' },
+  // Narrower, to leave the back arrow in sight.
+  overHeader: { width: '84%', marginLeft: TARGET - space.xs, pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: space.md },
   action: { minHeight: TARGET, minWidth: TARGET, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -46,7 +46,7 @@ export default {
     approvedExtras: 'Serviços extras aprovados: {{prices}}',
     nextDueDate: 'Próxima em',
     nextDueMileage: 'Próxima aos',
-    odometerNow: 'O hodômetro marca {{distance}}.',
+    odometerNow: 'O odômetro marca {{distance}}.',
     readyDate: 'Pronta em',
     readyTime: 'Pronta às',
     message: 'Mensagem',
