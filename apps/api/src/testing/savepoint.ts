@@ -15,6 +15,8 @@ export interface Savepoint {
 
 interface Table {
   readonly name: string;
+  /** Those that can be inserted into, comma-separated. */
+  readonly columns: string;
   readonly rows: string[];
 }
 
@@ -22,9 +24,13 @@ async function tableReader(db: Db): Promise<() => Promise<Table[]>> {
   const { rows } = await execute(
     db,
     `SELECT format(
-       'SELECT %1$L AS name, to_json(array(SELECT to_json(t.*)::text FROM %1$s t ORDER BY 1)) AS rows',
-       format('%I.%I', schemaname, tablename)::regclass) AS query
-     FROM pg_tables WHERE schemaname = 'public' OR (schemaname, tablename) = ('pgboss', 'job')`,
+       'SELECT %1$L AS name, %2$L AS columns,
+          to_json(array(SELECT to_json(t.*)::text FROM %1$s t ORDER BY 1)) AS rows',
+       attrelid::regclass, string_agg(quote_ident(attname), ', ')) AS query
+     FROM pg_tables JOIN pg_attribute ON attrelid = format('%I.%I', schemaname, tablename)::regclass
+     WHERE (schemaname = 'public' OR (schemaname, tablename) = ('pgboss', 'job'))
+       AND attnum > 0 AND NOT attisdropped AND attgenerated = ''
+     GROUP BY attrelid`,
   );
   const text = `${rows.map(({ query }) => query).join(' UNION ALL ')} ORDER BY name`;
   return async () => (await db.$client.query({ name: 'every_row', text })).rows;
@@ -32,8 +38,8 @@ async function tableReader(db: Db): Promise<() => Promise<Table[]>> {
 
 async function refill(db: Db, tables: Table[]): Promise<void> {
   const steps = tables.map(
-    ({ name, rows }) => `DELETE FROM ${name}; INSERT INTO ${name}
-      SELECT * FROM json_populate_recordset(NULL::${name}, $rows$[${rows}]$rows$);`,
+    ({ name, columns, rows }) => `DELETE FROM ${name}; INSERT INTO ${name} (${columns})
+      SELECT ${columns} FROM json_populate_recordset(NULL::${name}, $rows$[${rows}]$rows$);`,
   );
   // As a replica, Postgres checks no foreign keys, so the order does not matter.
   await execute(
