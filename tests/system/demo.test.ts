@@ -11,7 +11,7 @@ import { freshDatabase } from '../support/databases';
 import { sendTo } from '../support/http';
 
 test.each(['2027-03-13T10:30:00Z', '2027-03-28T22:45:00Z'])(
-  'the demo started at %s has a job in every lane',
+  'the demo started at %s has a job in every lane, and nobody signed in',
   async (now) => {
     const env = { DATABASE_URL: await freshDatabase(), DATA_DIR: scratchFolder() };
     await seedDemo(readSettings(env), new Date(now));
@@ -21,12 +21,12 @@ test.each(['2027-03-13T10:30:00Z', '2027-03-28T22:45:00Z'])(
     const { body: tokens } = await app.nobody.signIn({
       body: { email: DEMO_SIGN_INS.staff, password: TEST_PASSWORD },
     });
-    const { body } = await callerWith({ send: sendTo(app.url) }, tokens).getAgenda({
-      params: { id: tokens.user.unitId },
-    });
+    const staff = callerWith({ send: sendTo(app.url) }, tokens);
+    const { body } = await staff.getAgenda({ params: { id: tokens.user.unitId } });
 
     expect(new Set(body.items.map(laneOf))).toEqual(
       new Set(['arriving', 'inShop', 'waiting', 'done']),
     );
+    expect((await staff.listSessions()).body.items).toHaveLength(1);
   },
 );

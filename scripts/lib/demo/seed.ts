@@ -1,4 +1,4 @@
-import { users } from '../../../apps/api/src/db/schema/accounts';
+import { sessions, users } from '../../../apps/api/src/db/schema/accounts';
 import { createApp } from '../../../apps/api/src/http/app';
 import { openServices } from '../../../apps/api/src/services';
 import type { Settings } from '../../../apps/api/src/settings';
@@ -37,6 +37,8 @@ export async function seedDemo(settings: Settings, now = new Date()): Promise<vo
       app.fetch(new Request(`http://localhost${path}`, init), { clientAddress: '127.0.0.1' }),
     );
     await buildChain(make, clock);
+    // Or the sign-ins made above would show in each person's list of devices.
+    await services.database.db.delete(sessions);
   } finally {
     await services.close();
   }
