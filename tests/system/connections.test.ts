@@ -1,9 +1,11 @@
+import { request } from 'node:http';
 import { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Client } from 'undici';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { startTestApp } from '../support/app';
 import { onCleanUp } from '../support/cleanup';
+import { freshDatabase } from '../support/databases';
 
 const oversize = Buffer.alloc(400_000, ' ');
 
@@ -27,4 +29,62 @@ test.for([
   };
   expect(await statusOf(body())).toBe(413);
   expect(await statusOf(Readable.from(slowly()))).toBe(202);
+});
+
+/** Sends a request to a process with no connection free, hangs up, and frees them after `meanwhile`. */
+async function hangUpOn({ url, services }, path, person, body, meanwhile) {
+  const logged = vi.spyOn(services.log, 'info');
+  const headers = { authorization: `Bearer ${await person.accessToken()}`, 'idempotency-key': 'k' };
+  const { transaction } = services.database;
+  await transaction(() =>
+    transaction(async () => {
+      const call = request(`${url}/api/v1${path}`, { method: 'POST', headers });
+      await new Promise((hungUp) =>
+        call.on('error', hungUp).end(JSON.stringify(body), () => call.destroy()),
+      );
+      await meanwhile();
+    }),
+  );
+  await expect.poll(() => logged.mock.calls.flat(), { timeout: 15_000 }).toContain('request');
+}
+
+async function startTwo() {
+  const DATABASE_URL = await freshDatabase();
+  const busy = await startTestApp({ DATABASE_URL, DATABASE_POOL_SIZE: '2' });
+  return { busy, other: await startTestApp({ DATABASE_URL }) };
+}
+
+test('a confirm that was hung up on does not book after its retry was refused', async () => {
+  const { busy, other } = await startTwo();
+  const { make } = other;
+  const workshop = await make.workshop();
+  const rival = await make.booking(workshop);
+  const rider = await make.rider();
+  const body = {
+    motorcycleId: (await make.motorcycle(rider)).id,
+    unitId: workshop.unit.id,
+    serviceTypeId: workshop.service.id,
+    mileageKm: 8500,
+    startsAt: rival.booking.startsAt,
+  };
+
+  await hangUpOn(busy, '/bookings', rider, body, async () => {
+    const retry = await rider.api.createBooking({ body, idempotencyKey: 'k' });
+    expect(retry.body.code).toBe('slot_taken');
+    const cancel = { params: rival.booking, body: { toStatus: 'cancelled' } };
+    expect((await rival.rider.api.changeBookingStatus(cancel)).status).toBe(200);
+  });
+
+  expect((await rider.api.listBookings()).body.items).toEqual([]);
+});
+
+test('a sign-out that was hung up on still signs out', async () => {
+  const { busy, other } = await startTwo();
+  const rider = await other.make.rider();
+
+  await hangUpOn(busy, '/auth/signout', rider, {}, async () => {
+    expect((await rider.api.getMe()).status).toBe(200);
+  });
+
+  expect((await rider.api.getMe()).status).toBe(401);
 });

@@ -6,7 +6,7 @@ import { authenticate } from '../modules/auth/authenticate';
 import { handlers } from '../modules/handlers';
 import type { Services } from '../services';
 import type { Actor, PublicContext } from './context';
-import { REQUEST_TIMEOUT_MS, unavailable, withDeadline } from './deadline';
+import { abortOnHangUp, REQUEST_TIMEOUT_MS, unavailable, withDeadline } from './deadline';
 import { createFloodGuard, REQUESTS_PER_MINUTE } from './flood-guard';
 import { type AnyInput, readInput } from './input';
 import { notFound, Problem } from './problem';
@@ -50,6 +50,8 @@ export function createApp(services: Services, limits: Limits = {}): App {
     try {
       const result = await withDeadline(timeoutMs, services.background, async (deadline) => {
         const actor = await authorise(c, route, now);
+        // Not for public routes: a sign-out must go through though its tab was closed.
+        if (actor && route.method !== 'GET') abortOnHangUp(deadline, c.req.raw);
         const input = await readInput(c, route, now);
         return handle(
           {

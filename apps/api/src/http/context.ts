@@ -16,7 +16,7 @@ export interface PublicContext extends Services {
   /** Read once per request, so that every rule sees the same moment. */
   readonly now: Date;
   readonly db: Db;
-  /** Never commits once the request has been answered 503. */
+  /** Never commits once the request has been answered 503, or a signed-in caller has hung up. */
   transaction<T>(work: (tx: Tx) => Promise<T>): Promise<T>;
   readonly request: Request;
   readonly clientAddress: string;

@@ -27,3 +27,10 @@ export function withDeadline<T>(
       .finally(() => clearTimeout(timer));
   });
 }
+
+/** Whoever hangs up tries again, and may be refused while the first try is still waiting to commit. */
+export function abortOnHangUp(deadline: AbortController, { signal }: Request): void {
+  const abort = (): void => deadline.abort(new DOMException('The caller hung up', 'AbortError'));
+  if (signal.aborted) abort();
+  else signal.addEventListener('abort', abort);
+}
