@@ -31,27 +31,31 @@ async function saveScreenshots(page: Page, folder: string, name: string): Promis
   await page.emulateMedia({ colorScheme: wasDark ? 'dark' : 'light' });
 }
 
-let unnamed = 0;
-
-/**
- * Fails on anything that axe calls serious or critical. With SCREENSHOTS=folder it also saves the
- * screen as `<name>-phone-light.png` and so on, at both widths and in both themes.
- */
-export async function expectAccessible(page: Page, name?: string): Promise<void> {
+/** Fails on anything that axe calls serious or critical. */
+export async function expectNoViolations(page: Page, name = page.url()): Promise<void> {
   await settle(page);
   // Evaluated rather than added as a script, which the page's security policy would refuse.
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   const { violations } = await page.evaluate<axe.AxeResults>(
     "axe.run({ resultTypes: ['violations'] })",
   );
-  if (process.env.SCREENSHOTS) {
-    const fromTitle = test.info().title.replace(/\W+/g, '-').slice(0, 40);
-    await saveScreenshots(page, process.env.SCREENSHOTS, name ?? `${fromTitle}-${++unnamed}`);
-  }
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
       nodes.map((node) => `${id}: ${node.html.slice(0, 200)}\n${node.failureSummary}`),
     );
-  expect(findings, `accessibility of ${name ?? page.url()}`).toEqual([]);
+  expect(findings, `accessibility of ${name}`).toEqual([]);
+}
+
+let unnamed = 0;
+
+/**
+ * Checks a screen with axe. With SCREENSHOTS=folder it also saves it as `<name>-phone-light.png`
+ * and so on, at both widths and in both themes.
+ */
+export async function expectAccessible(page: Page, name?: string): Promise<void> {
+  await expectNoViolations(page, name);
+  if (!process.env.SCREENSHOTS) return;
+  const fromTitle = test.info().title.replace(/\W+/g, '-').slice(0, 40);
+  await saveScreenshots(page, process.env.SCREENSHOTS, name ?? `${fromTitle}-${++unnamed}`);
 }

@@ -1,3 +1,4 @@
+import { expectNoViolations } from '../../support/accessibility';
 import { expect } from '../../support/browser';
 import { button } from '../acceptance/steps';
 
@@ -11,8 +12,10 @@ export async function fill(page, values) {
   for (const [name, value] of Object.entries(values)) await box(page, name).fill(value);
 }
 
-/** Presses a sheet's or a question's button, and waits for it to close. */
+/** Checks a sheet or a question, presses its button, and waits for it to close. */
 export async function finishWith(page, name) {
+  await expect(button(page.getByRole('dialog'), name)).toBeVisible();
+  await expectNoViolations(page, name);
   await button(page.getByRole('dialog'), name).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
