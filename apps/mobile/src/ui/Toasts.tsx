@@ -47,7 +47,7 @@ function ToastCard({ kind, message, action }: Notice): ReactElement {
   return (
     <View
       role={kind === 'error' ? 'alert' : 'status'}
-      style={[styles.card, !action && styles.overHeader]}
+      style={[styles.card, action ? styles.belowHeader : styles.overHeader]}
     >
       <Icon {...looks[kind]} />
       <Text preset="label" style={styles.message}>
@@ -66,8 +66,6 @@ function ToastCard({ kind, message, action }: Notice): ReactElement {
 
 const useStyles = makeStyles((colours) => ({
   card: {
-    width: '92%',
-    maxWidth: widths.narrow,
     minHeight: TARGET,
     flexDirection: 'row',
     alignItems: 'center',
@@ -78,8 +76,14 @@ const useStyles = makeStyles((colours) => ({
     borderRadius: radius.card,
     borderWidth: 1,
   },
-  // Narrower, to leave the back arrow in sight.
-  overHeader: { width: '84%', marginLeft: TARGET - space.xs, pointerEvents: 'none' },
-  message: { flex: 1, paddingVertical: space.md },
+  belowHeader: { width: '92%', maxWidth: widths.narrow },
+  // No wider than its words, to leave the back arrow and the title in sight.
+  overHeader: {
+    alignSelf: 'flex-end',
+    maxWidth: '84%',
+    marginRight: space.sm,
+    pointerEvents: 'none',
+  },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: space.md },
   action: { minHeight: TARGET, minWidth: TARGET, alignItems: 'center', justifyContent: 'center' },
 }));
