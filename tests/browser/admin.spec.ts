@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { ratings } from '../../apps/api/src/db/schema/ratings';
 import { MailError } from '../../apps/api/src/gateways/mail/gateway';
-import { DESKTOP, expect, expectAccessible, test } from '../support/browser';
+import { DESKTOP, expect, expectAccessible, PHONE, test } from '../support/browser';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const box = (page, name) => page.getByRole('textbox', { name, exact: true });
@@ -79,6 +79,9 @@ test('earlier closing and a closure show the booking that they hit first', async
   await page.goto('/audit-log');
   await expect(page.getByText('Closure added: Alfama Workshop')).toBeVisible();
   await expectAccessible(page, 'audit');
+  await page.setViewportSize(PHONE);
+  await page.getByLabel('Back', { exact: true }).click();
+  await expect(page).toHaveURL(/reports/);
 });
 
 test('reports and ratings show a finished job, and export it', async ({ app, make, openAs }) => {

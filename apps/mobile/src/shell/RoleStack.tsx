@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { HeaderBackButton } from '@react-navigation/elements';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, type ReactElement, use } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -61,8 +62,24 @@ function HomeTabs({ plan }: { plan: Plan }): ReactElement {
         )
       }
     >
-      {plan.tabs.map(({ name, title, load }) => (
-        <Tabs.Screen key={name} name={name} options={{ title: title(t) }}>
+      {plan.tabs.map(({ name, title, onPhonesUnder, load }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={({ navigation }) => ({
+            title: title(t),
+            headerLeft:
+              onPhonesUnder && !hasSideBar
+                ? () => (
+                    <HeaderBackButton
+                      displayMode="minimal"
+                      accessibilityLabel={t('back')}
+                      onPress={() => navigation.navigate(onPhonesUnder)}
+                    />
+                  )
+                : undefined,
+          })}
+        >
           {({ route }) => <LazyScreen load={load} params={route.params} />}
         </Tabs.Screen>
       ))}
