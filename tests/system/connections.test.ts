@@ -1,6 +1,7 @@
 import { request } from 'node:http';
 import { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { routes } from '@kickstand/contract';
 import { Client } from 'undici';
 import { expect, test, vi } from 'vitest';
 import { startTestApp } from '../support/app';
@@ -29,6 +30,25 @@ test.for([
   };
   expect(await statusOf(body())).toBe(413);
   expect(await statusOf(Readable.from(slowly()))).toBe(202);
+});
+
+test.for([
+  ['a declared length', { 'content-length': '1000' }],
+  ['chunks', {}],
+])('an upload with %s that is cut short is the caller’s fault', async ([, framing]) => {
+  const { url, services, make } = await startTestApp();
+  const rider = await make.rider();
+  const path = routes.importLogbook.path.replace(':id', (await make.motorcycle(rider)).id);
+  const headers = { ...framing, authorization: `Bearer ${await rider.accessToken()}` };
+  const logged = vi.spyOn(services.log, 'info');
+
+  const call = request(`${url}/api/v1${path}`, { method: 'POST', headers });
+  call.on('error', () => {}).write('Date,Mileage');
+  await sleep(300);
+  call.destroy();
+
+  await expect.poll(() => logged.mock.calls[0], { timeout: 15_000 }).toBeDefined();
+  expect(logged.mock.calls[0][0]).toMatchObject({ route: 'importLogbook', status: 400 });
 });
 
 /** Sends a request to a process with no connection free, hangs up, and frees them after `meanwhile`. */

@@ -53,23 +53,25 @@ async function limitBody(c: HonoContext, maxSize: number): Promise<void> {
   if (!length) await bodyLimit({ maxSize, onError: () => refuse(true) })(c, async () => {});
 }
 
-async function readJson(c: HonoContext): Promise<unknown> {
-  await limitBody(c, MAX_JSON_BYTES);
+/** A body that is cut short or does not parse is the caller's fault. */
+async function readUpTo<T>(c: HonoContext, maxSize: number, read: () => Promise<T>): Promise<T> {
   try {
-    return JSON.parse((await c.req.text()) || '{}');
-  } catch {
-    throw new Problem(400, 'malformed_body');
+    await limitBody(c, maxSize);
+    return await read();
+  } catch (error) {
+    throw error instanceof Problem ? error : new Problem(400, 'malformed_body');
   }
 }
 
 async function readBody(c: HonoContext, route: Route, now: Date): Promise<unknown> {
   if (route.upload) {
-    await limitBody(c, route.upload.maxBytes);
-    return new Uint8Array(await c.req.arrayBuffer());
+    return new Uint8Array(await readUpTo(c, route.upload.maxBytes, () => c.req.arrayBuffer()));
   }
   const schema = bodySchemaOf(route, now);
   if (!schema) return undefined;
-  const json = await readJson(c);
+  const json = await readUpTo<unknown>(c, MAX_JSON_BYTES, async () =>
+    JSON.parse((await c.req.text()) || '{}'),
+  );
   // Valibot takes an array for an object, which a body of optional fields would let through.
   return parse(schema, Array.isArray(json) ? null : json);
 }
