@@ -15,6 +15,7 @@ export interface Deployment {
   readonly relay: Relay;
   readonly smtp: SmtpService;
   readonly instances: ApiProcess[];
+  readonly killed: ApiProcess[];
   /** Kills an instance and starts another in its place, as a service manager would. */
   replace(index: number): Promise<void>;
 }
@@ -34,14 +35,18 @@ export async function startDeployment(): Promise<Deployment> {
   };
   const start = (): Promise<ApiProcess> => startApiProcess({ ...env, DATABASE_URL: relay.url });
   const instances = await Promise.all([start(), start()]);
+  const killed: ApiProcess[] = [];
   return {
     env,
     cluster,
     relay,
     smtp,
     instances,
+    killed,
     async replace(index) {
-      await instances[index]?.stop('SIGKILL');
+      const victim = instances[index] as ApiProcess;
+      killed.push(victim);
+      await victim.stop('SIGKILL');
       instances[index] = await start();
     },
   };

@@ -51,7 +51,7 @@ async function expectLiveInstances({ instances, impatient }: Stage): Promise<voi
 
 /** Ends the load, lets the notices drain, and checks that every process is still well. */
 export async function endTrial(stage: Stage, hurry?: () => Promise<unknown>): Promise<Evidence> {
-  const { load, cluster, instances } = stage;
+  const { load, cluster, instances, killed } = stage;
   await load.stop();
   expect(load.surprises).toEqual([]);
   await expectLiveInstances(stage);
@@ -60,8 +60,8 @@ export async function endTrial(stage: Stage, hurry?: () => Promise<unknown>): Pr
     const waiting = await queryOnce(cluster.url, "SELECT FROM deliveries WHERE state = 'pending'");
     return waiting.length === 0;
   });
-  for (const instance of instances) {
-    expect(await instance.stop()).toBe(0);
+  for (const instance of instances) expect(await instance.stop()).toBe(0);
+  for (const instance of [...killed, ...instances]) {
     expect(instance.output().match(/.*"level":"error".*/g) ?? []).toEqual([]);
   }
   return gatherEvidence(stage, load.claims);
