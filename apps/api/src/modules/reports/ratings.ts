@@ -1,7 +1,7 @@
 import type { ReportedRating } from '@kickstand/contract';
 import { addDays } from '@kickstand/domain';
 import { instantAt, wallClock } from '@kickstand/domain/scheduling/zone';
-import { and, desc, eq, gte, inArray, isNotNull, lt, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, isNotNull, lt, or, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { bookings } from '../../db/schema/bookings';
 import { ratings } from '../../db/schema/ratings';
@@ -74,28 +74,28 @@ export async function readRatings(
   limit: number,
 ): Promise<DatedRating[]> {
   const latest = db
-    .select({ id: ratings.id })
-    .from(ratings)
-    .innerJoin(units, eq(units.id, ratings.unitId))
-    .where(which)
-    .orderBy(desc(ratings.createdAt), desc(ratings.id))
-    .limit(limit);
-  const rows = await db
     .select({
       id: ratings.id,
+      bookingId: ratings.bookingId,
       createdAt: ratings.createdAt,
       stars: ratings.stars,
       comment: ratings.comment,
       unitName: units.name,
       timezone: units.timezone,
-      protocol: bookings.protocol,
-      serviceName: bookings.serviceName,
     })
     .from(ratings)
     .innerJoin(units, eq(units.id, ratings.unitId))
-    .innerJoin(bookings, eq(bookings.id, ratings.bookingId))
-    .where(inArray(ratings.id, latest))
-    .orderBy(desc(ratings.createdAt), desc(ratings.id));
+    .where(which)
+    .orderBy(desc(ratings.createdAt), desc(ratings.id))
+    .limit(limit)
+    .as('latest');
+  const { id, createdAt, stars, comment, unitName, timezone } = latest;
+  const { protocol, serviceName } = bookings;
+  const rows = await db
+    .select({ id, createdAt, stars, comment, unitName, timezone, protocol, serviceName })
+    .from(latest)
+    .innerJoin(bookings, eq(bookings.id, latest.bookingId))
+    .orderBy(desc(createdAt), desc(id));
   return rows.map((row) => Object.assign(row, wallClock(row.createdAt, row.timezone)));
 }
 
