@@ -21,29 +21,34 @@ function countOf(condition: SQL): SQL<number> {
 }
 
 /** A booking belongs to the date that it is for, which it stores in its unit's zone. */
-export function countBookings(db: Db, scope: Scope): Promise<Cell[]> {
-  const starts = sql.param(scope.periods.map(({ from }) => from));
+export async function countBookings(db: Db, scope: Scope): Promise<Cell[]> {
+  const ids = sql.param(scope.units.map(({ id }) => id));
+  const firsts = sql.param(scope.periods.map(({ from }) => from));
+  const lasts = sql.param(scope.periods.map(({ to }) => to));
   const tookSlot = sql`${source} <> 'walk_in'`;
-  return db
-    .select({
-      unitId,
-      period: sql<number>`width_bucket(${localDate}, ${starts}::date[]) - 1`.as('period'),
-      scheduled: countOf(sql`${status} = 'scheduled'`),
-      in_progress: countOf(sql`${status} = 'in_progress'`),
-      completed: countOf(sql`${status} = 'completed'`),
-      cancelled: countOf(sql`${status} = 'cancelled'`),
-      no_show: countOf(sql`${status} = 'no_show'`),
-      online: countOf(sql`${source} = 'online'`),
-      phone: countOf(sql`${source} = 'phone'`),
-      walk_in: countOf(sql`${source} = 'walk_in'`),
-      slotsUsed: countOf(sql`${tookSlot} and ${status} <> 'cancelled'`),
-      kept: countOf(sql`${tookSlot} and ${status} in ('in_progress', 'completed')`),
-      missed: countOf(sql`${tookSlot} and ${status} = 'no_show'`),
-      turnaroundMinutes: sql<number>`sum(${turnaround})::float8`,
-    })
-    .from(bookings)
-    .where(inScope(scope))
-    .groupBy(({ period }) => [unitId, period]);
+  const counts = Object.entries({
+    scheduled: countOf(sql`${status} = 'scheduled'`),
+    in_progress: countOf(sql`${status} = 'in_progress'`),
+    completed: countOf(sql`${status} = 'completed'`),
+    cancelled: countOf(sql`${status} = 'cancelled'`),
+    no_show: countOf(sql`${status} = 'no_show'`),
+    online: countOf(sql`${source} = 'online'`),
+    phone: countOf(sql`${source} = 'phone'`),
+    walk_in: countOf(sql`${source} = 'walk_in'`),
+    slotsUsed: countOf(sql`${tookSlot} and ${status} <> 'cancelled'`),
+    kept: countOf(sql`${tookSlot} and ${status} in ('in_progress', 'completed')`),
+    missed: countOf(sql`${tookSlot} and ${status} = 'no_show'`),
+    turnaroundMinutes: sql<number>`sum(${turnaround})::float8`,
+  }).map(([name, value]) => sql`${value} as ${sql.identifier(name)}`);
+  // Each cell is one stretch of the index, where grouping would sort every booking first.
+  const { rows } = await db.execute<Pick<Cell, keyof Cell>>(sql`
+    select unit as "unitId", period.number::int - 1 as period, counts.*
+    from unnest(${ids}::uuid[]) as unit,
+      unnest(${firsts}::date[], ${lasts}::date[]) with ordinality as period (first, last, number),
+      lateral (select ${sql.join(counts, sql`, `)} from ${bookings}
+        where ${unitId} = unit and ${localDate} between period.first and period.last
+        having count(*) > 0) as counts`);
+  return rows;
 }
 
 interface Duration {
