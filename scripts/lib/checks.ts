@@ -1,5 +1,6 @@
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
+import { refuseUnknown } from './arguments';
 import { cacheFolder, run, secondsSince } from './run';
 
 interface Tally {
@@ -50,11 +51,7 @@ async function runCheck({ name, command, after }: Check): Promise<Tally> {
 export async function runChecks(checks: Check[], lanes: number): Promise<void> {
   const names = checks.map((check) => check.name);
   const chosen = process.argv.length > 2 ? process.argv.slice(2) : names;
-  const unknown = chosen.find((name) => !names.includes(name));
-  if (unknown) {
-    console.error(`There is no check called ${unknown}. Choose from: ${names.join(', ')}.`);
-    process.exit(1);
-  }
+  refuseUnknown('check', chosen, names);
 
   mkdirSync(cacheFolder, { recursive: true });
   console.log(`Running ${chosen.join(', ')}…`);
