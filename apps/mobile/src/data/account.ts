@@ -5,7 +5,7 @@ import { saveFile } from '../platform/files';
 import { api } from './core/api';
 import { transient } from './core/cache';
 import { now } from './core/clock';
-import { refusalOf } from './core/failure';
+import { throwUnlessGone } from './core/failure';
 import { setUser, signOut } from './core/sign-in';
 
 const signInsKey = ['sign-ins'] as const;
@@ -40,12 +40,7 @@ export function useSignIns(): UseQueryResult<Session[]> {
 export function useEndSignIns(): (id?: string) => Promise<void> {
   const cache = useQueryClient();
   return async (id) => {
-    try {
-      await (id ? api.endSession({ params: { id } }) : api.endOtherSessions());
-    } catch (error) {
-      // It has ended already, which is what was wanted.
-      if (refusalOf(error)?.code !== 'not_found') throw error;
-    }
+    await (id ? api.endSession({ params: { id } }) : api.endOtherSessions()).catch(throwUnlessGone);
     cache.setQueryData<Session[]>(signInsKey, (all) =>
       all?.filter((each) => (id ? each.id !== id : each.current)),
     );

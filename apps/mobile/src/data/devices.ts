@@ -7,7 +7,7 @@ import {
 import { type PushDevice, push } from '../platform/push';
 import { api } from './core/api';
 import { openDraft } from './core/drafts';
-import { refusalOf } from './core/failure';
+import { throwUnlessGone } from './core/failure';
 
 const RETRY_PAUSE = 60_000;
 
@@ -71,9 +71,7 @@ async function replaceRegistration(device: PushDevice | undefined): Promise<void
   const id = device && (await api.registerDevice({ body: device })).id;
   const previousId = saved.read();
   if (previousId && previousId !== id) {
-    await api.removeDevice({ params: { id: previousId } }).catch((error: unknown) => {
-      if (refusalOf(error)?.status !== 404) throw error;
-    });
+    await api.removeDevice({ params: { id: previousId } }).catch(throwUnlessGone);
   }
   saved.write(id);
 }

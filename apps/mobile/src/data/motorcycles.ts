@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { api } from './core/api';
-import { isWorthRetrying, refusalOf } from './core/failure';
+import { isWorthRetrying, refusalOf, throwUnlessGone } from './core/failure';
 import { withSaved } from './with-saved';
 
 /** A motorcycle's logbook is kept under its key, so whatever refreshes one refreshes the other. */
@@ -86,10 +86,7 @@ export function useUpdateOdometer(
 export function useDeleteMotorcycle(id: string): () => Promise<void> {
   const cache = useQueryClient();
   return async () => {
-    await api.deleteMotorcycle({ params: { id } }).catch((error: unknown) => {
-      // It has gone already, as it has when only the first try's reply was lost.
-      if (refusalOf(error)?.code !== 'not_found') throw error;
-    });
+    await api.deleteMotorcycle({ params: { id } }).catch(throwUnlessGone);
     cache.removeQueries({ queryKey: [...garageKey, id] });
     cache.setQueryData<Motorcycle[]>(garageKey, (garage) =>
       garage?.filter((bike) => bike.id !== id),

@@ -53,6 +53,11 @@ export function refusalOf(error: unknown): ProblemBody | undefined {
   return failure?.kind === 'refused' ? failure.problem : undefined;
 }
 
+/** For a deletion's `catch`: a record that has gone already is what was wanted. */
+export function throwUnlessGone(error: unknown): void {
+  if (refusalOf(error)?.code !== 'not_found') throw error;
+}
+
 export function isWorthRetrying(error: unknown): boolean {
   const kind = failureOf(error)?.kind;
   return kind === 'unreachable' || kind === 'server';
