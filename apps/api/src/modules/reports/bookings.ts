@@ -22,7 +22,6 @@ function countOf(condition: SQL): SQL<number> {
 
 /** A booking belongs to the date that it is for, which it stores in its unit's zone. */
 export async function countBookings(db: Db, scope: Scope): Promise<Cell[]> {
-  const ids = sql.param(scope.units.map(({ id }) => id));
   const firsts = sql.param(scope.periods.map(({ from }) => from));
   const lasts = sql.param(scope.periods.map(({ to }) => to));
   const tookSlot = sql`${source} <> 'walk_in'`;
@@ -43,7 +42,7 @@ export async function countBookings(db: Db, scope: Scope): Promise<Cell[]> {
   // Each cell is one stretch of the index, where grouping would sort every booking first.
   const { rows } = await db.execute<Pick<Cell, keyof Cell>>(sql`
     select unit as "unitId", period.number::int - 1 as period, counts.*
-    from unnest(${ids}::uuid[]) as unit,
+    from unnest(${scope.unitIds}) as unit,
       unnest(${firsts}::date[], ${lasts}::date[]) with ordinality as period (first, last, number),
       lateral (select ${sql.join(counts, sql`, `)} from ${bookings}
         where ${unitId} = unit and ${localDate} between period.first and period.last

@@ -12,6 +12,8 @@ import { readUnit } from '../units/read';
 /** What a report covers. */
 export interface Scope extends Period {
   readonly units: readonly UnitRow[];
+  /** Their ids, as an array in SQL. */
+  readonly unitIds: SQL;
   readonly periods: readonly Period[];
   /** Names the units even for the whole chain, since every index that helps begins with the unit. */
   covers(unitId: PgColumn): SQL;
@@ -24,12 +26,13 @@ export async function readScope(db: Db, query: Input<'getReport'>['query']): Pro
     throw fieldProblem('to', { code: 'period_too_long', values: { max: MAX_REPORT_DAYS } });
   }
   const covered = unitId ? [await readUnit(db, unitId)] : await db.select().from(units);
-  const ids = sql.param(covered.map(({ id }) => id));
+  const unitIds = sql`${sql.param(covered.map(({ id }) => id))}::uuid[]`;
   return {
     from,
     to,
     units: covered.sort(byName),
+    unitIds,
     periods: splitPeriod(query),
-    covers: (column) => sql`${column} = any(${ids}::uuid[])`,
+    covers: (column) => sql`${column} = any(${unitIds})`,
   };
 }
