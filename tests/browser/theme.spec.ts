@@ -1,5 +1,5 @@
 import { expect, test } from '../support/browser';
-import { riderWithBike } from './acceptance/steps';
+import { button, riderWithBike } from './acceptance/steps';
 
 const INK = { light: 'rgb(23, 25, 28)', dark: 'rgb(241, 241, 238)' };
 
@@ -29,4 +29,10 @@ test('a screen that opens as the device turns dark is never half light', async (
 
   await page.evaluate(() => window.heldBack.map((tell) => tell()));
   for (const part of parts) await expect(part).toHaveCSS('color', INK.dark);
+});
+
+test('the arrow back to Reports shows in the dark', async ({ make, openAs }) => {
+  const page = await openAs(await make.admin(), '/ratings');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(button(page, 'Back').locator('svg')).toHaveCSS('stroke', INK.dark);
 });

@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { HeaderBackButton } from '@react-navigation/elements';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { memo, type ReactElement, use } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { IconButton } from '../ui/IconButton';
 import { BesideSideBar } from '../ui/ScreenFrame';
 import { space, widths } from '../ui/theme';
 import { LazyScreen } from './Lazy';
@@ -71,9 +72,9 @@ function HomeTabs({ plan }: { plan: Plan }): ReactElement {
             headerLeft:
               onPhonesUnder && !hasSideBar
                 ? () => (
-                    <HeaderBackButton
-                      displayMode="minimal"
-                      accessibilityLabel={t('back')}
+                    <IconButton
+                      icon={ArrowLeft}
+                      label={t('back')}
                       onPress={() => navigation.navigate(onPhonesUnder)}
                     />
                   )
