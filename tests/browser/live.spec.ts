@@ -93,7 +93,7 @@ test('the inbox counts what is unread and opens the booking, which copies, saves
   await expect(shown(page, /^Cancelled$/)).toBeVisible();
 });
 
-test('pulling the agenda down refreshes it', async ({ app, make, openAs }) => {
+test('pulling the agenda down refreshes it, however quickly', async ({ app, make, openAs }) => {
   const workshop = await make.workshop();
   await make.guestBooking(workshop, { source: 'walk_in', plate: 'ABC1D23' });
   const page = await withoutPolling(
@@ -111,6 +111,18 @@ test('pulling the agenda down refreshes it', async ({ app, make, openAs }) => {
   await touch('touchStart', 520);
   for (const y of [560, 620, 700]) await touch('touchMove', y);
   await touch('touchEnd');
-
   await expect(row(page)).toContainText('Valve check');
+
+  // A busy phone hands over a whole pull with no frame drawn in between.
+  await app.db.update(bookings).set({ serviceName: 'Chain kit' });
+  await row(page).evaluate((target) => {
+    for (const [type, clientY] of Object.entries({ start: 300, move: 500, end: 500 })) {
+      const changedTouches = [new Touch({ identifier: 0, target, clientY })];
+      const touches = type === 'end' ? [] : changedTouches;
+      target.dispatchEvent(
+        new TouchEvent(`touch${type}`, { bubbles: true, touches, changedTouches }),
+      );
+    }
+  });
+  await expect(row(page)).toContainText('Chain kit');
 });

@@ -22,13 +22,15 @@ export function PullToRefresh({ refresh, children }: PullToRefreshProps): ReactE
     const atTop = scroller?.scrollTop === 0 && scroller.contains(target as Node);
     startY.current = atTop ? touches[0]?.clientY : undefined;
   };
-  const move = ({ touches }: TouchEvent): void => {
-    if (startY.current === undefined || !touches[0]) return;
-    setPulled(Math.min(TRIGGER, Math.max(0, (touches[0].clientY - startY.current) * RESISTANCE)));
+  const reachOf = ({ changedTouches }: TouchEvent): number => {
+    if (startY.current === undefined || !changedTouches[0]) return 0;
+    const travel = (changedTouches[0].clientY - startY.current) * RESISTANCE;
+    return Math.min(TRIGGER, Math.max(0, travel));
   };
-  const release = (): void => {
+  const release = (touch: TouchEvent): void => {
     setPulled(0);
-    if (pulled < TRIGGER) return;
+    // Not `pulled`, which lags a render behind a quick finger.
+    if (reachOf(touch) < TRIGGER) return;
     setRefreshing(true);
     refresh().finally(() => setRefreshing(false));
   };
@@ -38,7 +40,7 @@ export function PullToRefresh({ refresh, children }: PullToRefreshProps): ReactE
     <div
       style={frame}
       onTouchStart={start}
-      onTouchMove={move}
+      onTouchMove={(touch) => setPulled(reachOf(touch))}
       onTouchEnd={release}
       onTouchCancel={() => setPulled(0)}
     >
