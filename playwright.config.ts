@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './apps/api/src/testing/programs';
+import { findLightestChromium } from './apps/api/src/testing/programs';
 
 export default defineConfig({
   testDir: 'tests/browser',
@@ -15,7 +15,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: findChromium(),
+      executablePath: findLightestChromium(),
       args: [
         '--disable-background-networking',
         '--disable-component-update',

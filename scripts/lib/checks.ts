@@ -23,6 +23,9 @@ interface Report {
   stats?: { expected: number; unexpected: number; flaky: number };
 }
 
+// Compilers and test runners make short-lived objects fast, so more room saves much collecting.
+const NODE_OPTIONS = `--max-semi-space-size=128 ${process.env.NODE_OPTIONS ?? ''}`;
+
 function tallyOf(ok: boolean, reportFile: string): Tally {
   if (!existsSync(reportFile)) return { passed: Number(ok), failed: Number(!ok) };
   const { stats, ...report }: Report = JSON.parse(readFileSync(reportFile, 'utf8'));
@@ -37,7 +40,7 @@ async function runCheck({ name, command, after }: Check): Promise<Tally> {
   rmSync(report, { force: true });
   const start = performance.now();
   const { ok, output } = await Promise.resolve(after?.())
-    .then(() => run(command, { REPORT: report }))
+    .then(() => run(command, { REPORT: report, NODE_OPTIONS }))
     .catch((error: unknown) => ({ ok: false, output: String(error) }));
   const tally = tallyOf(ok, report);
   if (tally.failed > 0) console.log(output);

@@ -7,7 +7,11 @@ import {
 import { run, runOrThrow } from './run';
 
 const PROGRAMS = [
-  { apt: 'chromium', brew: 'homebrew/cask/google-chrome', find: findChromium },
+  {
+    apt: 'chromium chromium-headless-shell',
+    brew: 'homebrew/cask/google-chrome',
+    find: findChromium,
+  },
   { apt: 'postgresql', brew: 'postgresql', find: () => findPostgres('initdb') },
   { apt: 'pgbouncer', brew: 'pgbouncer', find: findPgBouncer },
 ];

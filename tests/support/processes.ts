@@ -20,7 +20,8 @@ export interface ApiProcess extends Program {
 }
 
 const KEPT_OUTPUT = 200_000;
-const CHECKOUT_COMMAND = [process.execPath, builtCommand];
+// A test's process ends before optimising the embedded database's WebAssembly would pay.
+const CHECKOUT_COMMAND = [process.execPath, '--liftoff-only', builtCommand];
 
 /** Runs in an empty folder with none of the developer's settings, so it can reach nothing real. */
 export function startProgram([file, ...args]: string[], env: Environment = {}): Program {

@@ -36,6 +36,11 @@ export function findChromium(): string | undefined {
   );
 }
 
+/** Chromium's headless shell runs the tests in little over half the processor time. */
+export function findLightestChromium(): string | undefined {
+  return process.env.CHROMIUM ?? findProgram(['chromium-headless-shell']) ?? findChromium();
+}
+
 export function required(path: string | undefined, name: string): string {
   if (!path) throw new Error(`${name} is not installed. Run npm test once to get it.`);
   return path;
