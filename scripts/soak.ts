@@ -1,10 +1,7 @@
 import { buildAll } from './lib/build';
 import { runChecks, vitest } from './lib/checks';
+import { installNode24, onNode24 } from './lib/node-24';
 import { ensureSystemPackages } from './lib/system-packages';
-
-// npx puts the `node` package's binary first on the PATH, for Vitest and all that it starts.
-const onNode24 = (command: string): string =>
-  `npx --yes --package=node@24 --call 'node --version | grep "^v24" && ${command}'`;
 
 await ensureSystemPackages();
 await buildAll();
@@ -15,6 +12,7 @@ await runChecks(
     {
       name: 'node-24',
       command: onNode24(vitest('--project api-postgres --project api-embedded --project system')),
+      after: installNode24,
     },
   ],
   1,
