@@ -1,5 +1,4 @@
-import { and, eq, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Tx } from '../../db/database';
 import { only } from '../../db/rows';
 import { users } from '../../db/schema/accounts';
@@ -36,16 +35,14 @@ async function isKnownRider(
 
 /** A guest who calls again under the same name and number is the same guest. */
 async function guestNamed(tx: Tx, values: typeof guests.$inferInsert): Promise<GuestRow> {
-  const isSame = (keyOf: (value: SQLWrapper) => SQL, column: PgColumn, typed: string): SQL =>
-    eq(keyOf(column), keyOf(sql`${typed}::text`));
   const [known] = await tx
     .select()
     .from(guests)
     .where(
       and(
         eq(guests.unitId, values.unitId),
-        isSame(phoneTail, guests.phone, values.phone),
-        isSame(searchKey, guests.name, values.name),
+        eq(phoneTail(guests.phone), phoneTail(sql`${values.phone}::text`)),
+        eq(guests.nameKey, searchKey(sql`${values.name}::text`)),
       ),
     )
     .limit(1)
