@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { now } from '../data/core/clock';
 import { deviceDate } from '../i18n/calendar';
 import { describeDue } from '../i18n/due';
+import { joined } from '../i18n/joined';
 import { useFormat } from '../i18n/use-format';
 import { useGo } from '../navigation/use-go';
 import { Button } from '../ui/Button';
@@ -39,8 +40,7 @@ export function DueRow({ bike, due }: { bike: Motorcycle; due: DueService }): Re
       <View style={styles.words}>
         <Text preset="label">{describeDue(due, bike.distanceUnit, deviceDate(now()), format)}</Text>
         <Text preset="caption" ink="muted">
-          {due.state === 'soon' && `${t('due.soon')} · `}
-          {t('due.estimate')}
+          {joined(due.state === 'soon' && t('due.soon'), t('due.estimate'))}
         </Text>
       </View>
       {!bike.activeBooking && (

@@ -1,6 +1,7 @@
 import type { Misfits } from '@kickstand/contract/misfits';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joined } from '../i18n/joined';
 import { useFormat } from '../i18n/use-format';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -28,7 +29,7 @@ export function MisfitList({ misfits, onOpen }: MisfitListProps): ReactElement {
         <Row
           key={booking.id}
           title={format.dateTime(booking)}
-          subtitle={[booking.serviceName, booking.model].filter(Boolean).join(' · ')}
+          subtitle={joined(booking.serviceName, booking.model)}
           onPress={onOpen && (() => onOpen(booking.id))}
         >
           <Inline wrap style={{ paddingTop: space.xs }}>

@@ -8,6 +8,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAuditLog } from '../../data/audit';
+import { joined } from '../../i18n/joined';
 import { useFormat } from '../../i18n/use-format';
 import { useRefreshOnReturn } from '../../navigation/use-refresh-on-return';
 import { EmptyState } from '../../ui/EmptyState';
@@ -63,7 +64,7 @@ function Entry({ entry, lines }: { entry: AuditEntry; lines: ChangeLine[] }): Re
     <Row
       icon={ICONS[action]}
       title={t(`audit.action.${action}`, { name: subject?.name ?? t('audit.deletedAccount') })}
-      subtitle={[format.instant(at), author].filter(Boolean).join(' · ')}
+      subtitle={joined(format.instant(at), author)}
     >
       {lines.length > 0 && (
         <Stack gap="xs" style={{ paddingTop: space.xs }}>

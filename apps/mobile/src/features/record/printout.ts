@@ -32,7 +32,7 @@ export function recordPrintout(
   return {
     title: `${t('record.title')} ${bike.plate}`,
     language: i18n.language,
-    body: html`<p class="muted">Kickstand · ${t('record.title')} · ${t('record.printed', { date: format.date(today) })}</p>
+    body: html`<p class="muted">${joined('Kickstand', t('record.title'), t('record.printed', { date: format.date(today) }))}</p>
       <h1>${bike.model}</h1>
       <p><span class="plate">${bike.plate}</span>
         ${joined(bike.colour, bike.year?.toString(), distance(bike.mileageKm))}</p>

@@ -1,6 +1,7 @@
 import type { Report } from '@kickstand/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joined } from '../../i18n/joined';
 import { useFormat } from '../../i18n/use-format';
 import { RowGroup } from '../../ui/Card';
 import { Row } from '../../ui/Row';
@@ -19,14 +20,12 @@ export function UnitComparison({ units, onChoose }: UnitComparisonProps): ReactE
   const format = useFormat();
   const busiest = [...units].sort((a, b) => b.bookings - a.bookings).slice(0, MOST_LISTED);
   const summaryOf = ({ bookings, slotUse, noShowRate, averageStars }: Report['total']): string =>
-    [
+    joined(
       t('reports.unit.bookings', { count: bookings, value: format.number(bookings) }),
       slotUse !== null && t('reports.unit.slotUse', { value: format.percent(slotUse) }),
       noShowRate !== null && t('reports.unit.noShowRate', { value: format.percent(noShowRate) }),
       averageStars !== null && t('reports.unit.stars', { value: format.number(averageStars, 1) }),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
   return (
     <Section
       title={t('reports.byUnit')}

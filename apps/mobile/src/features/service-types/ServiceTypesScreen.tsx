@@ -3,6 +3,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServiceTypes } from '../../data/service-types';
+import { joined } from '../../i18n/joined';
 import { useFormat } from '../../i18n/use-format';
 import type { ScreenProps } from '../../navigation/routes';
 import { NEW, useChosen } from '../../navigation/use-chosen';
@@ -25,7 +26,7 @@ export default function ServiceTypesScreen({ params }: ScreenProps<'ServiceTypes
       intervalMonths && t('serviceTypes.months', { count: intervalMonths }),
     ].filter((part) => typeof part === 'string');
     const every = t(second ? 'serviceTypes.everyEither' : 'serviceTypes.every', { first, second });
-    return format.duration(durationMinutes) + (first ? ` · ${every}` : '');
+    return joined(format.duration(durationMinutes), first && every);
   };
   const detail = chosenId && (
     <Editor id={chosenId} query={query}>

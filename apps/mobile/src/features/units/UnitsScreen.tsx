@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnits } from '../../data/units';
 import { describeWeek } from '../../i18n/hours';
+import { joined } from '../../i18n/joined';
 import { useFormat } from '../../i18n/use-format';
 import type { ScreenProps } from '../../navigation/routes';
 import { NEW, useChosen } from '../../navigation/use-chosen';
@@ -33,7 +34,7 @@ export default function UnitsScreen({ params }: ScreenProps<'Units'>): ReactElem
       renderItem={(unit) => (
         <Row
           title={unit.name}
-          subtitle={`${unit.addressText} · ${unit.city}`}
+          subtitle={joined(unit.addressText, unit.city)}
           trailing={!unit.active && <Badge label={t('inactive')} />}
           selected={unit.id === chosenId}
           onPress={() => choose(unit.id)}

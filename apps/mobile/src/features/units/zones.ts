@@ -1,6 +1,7 @@
 import rawZones from '@vvo/tzdb/raw-time-zones.json';
 import zoneNames from '@vvo/tzdb/time-zones-names.json';
 import countryToCurrency from 'country-to-currency';
+import { joined } from '../../i18n/joined';
 import { deviceSettings } from '../../platform/device';
 import type { Option } from '../../ui/Chips';
 
@@ -13,7 +14,7 @@ const factsOf = new Map(
 function optionOf(name: string): Option<string> {
   const facts = factsOf.get(name);
   const cities = facts?.name === name ? facts.mainCities.join(', ') : '';
-  const detail = [facts?.countryName, cities].filter(Boolean).join(' · ');
+  const detail = joined(facts?.countryName, cities);
   return { value: name, label: name.replaceAll('_', ' '), detail };
 }
 

@@ -5,6 +5,7 @@ import { DECIMAL_MARKS, IMPORT_ENCODINGS, IMPORT_FIELDS } from '@kickstand/domai
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportAnswers } from '../../../data/logbook';
+import { joined } from '../../../i18n/joined';
 import { describe } from '../../../i18n/problems';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
@@ -135,7 +136,7 @@ function Assumptions({
             {t('import.reading')}
           </Text>
           <Text preset="label" weight="regular" ink="muted">
-            {summary.join(' · ')}
+            {joined(...summary)}
           </Text>
         </Stack>
         <Button
