@@ -108,6 +108,8 @@ test('a guest takes their job card home and moves the bike into an account', asy
   await button(home, 'Add to my garage').click();
 
   await expect(shown(home, 'AA-12-BB')).toBeVisible();
+  await expect(shown(home, 'No mileage yet')).toBeVisible();
+  await expectAccessible(home, 'claimed');
   await expect(shown(counter, 'Rita Moreira')).toBeVisible();
 });
 

@@ -2,13 +2,13 @@ import type { Motorcycle } from '@kickstand/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { joined } from '../i18n/joined';
-import { useFormat } from '../i18n/use-format';
 import { MotorcycleDrawing } from '../ui/MotorcycleDrawing';
 import { Plate } from '../ui/Plate';
 import { Inline, Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { space, useColours, widths } from '../ui/theme';
 import { paintNamed } from '../ui/theme/paint';
+import { useReadingWords } from './use-reading-words';
 
 interface PortraitProps {
   bike: Pick<Motorcycle, 'model' | 'plate' | 'colour' | 'year' | 'mileageKm' | 'distanceUnit'>;
@@ -38,7 +38,7 @@ export function MotorcyclePortrait({ bike, children }: PortraitProps): ReactElem
   const mileage = (
     <Inline justify={sideBySide ? undefined : 'space-between'} gap="md" wrap>
       <Text preset="title" figures>
-        {useFormat().distance(bike.mileageKm, bike.distanceUnit)}
+        {useReadingWords().mileage(bike)}
       </Text>
       {children}
     </Inline>

@@ -7,20 +7,20 @@ import * as v from 'valibot';
 import { useApiForm } from '../../data/core/use-api-form';
 import { useMotorcycle } from '../../data/motorcycles';
 import { joined } from '../../i18n/joined';
-import { useFormat } from '../../i18n/use-format';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/use-go';
 import { Form, SubmitButton } from '../../ui/fields/Form';
 import { MileageField } from '../../ui/fields/NumberField';
 import { WithData } from '../../ui/WithData';
 import { useMileageCheck } from '../../widgets/use-mileage-check';
+import { useReadingWords } from '../../widgets/use-reading-words';
 import { Step } from './Step';
 import { useBookingDraft } from './use-booking-draft';
 
 function MileageStep({ bike }: { bike: Motorcycle }): ReactElement {
   const { t } = useTranslation('rider');
   const go = useGo();
-  const format = useFormat();
+  const { lastRecorded } = useReadingWords();
   const [draft, update] = useBookingDraft(bike.id);
   const notLower = v.rawCheck<number>(({ dataset, addIssue }) => {
     const refusal = dataset.typed && mileageRefusal(dataset.value, bike);
@@ -53,7 +53,7 @@ function MileageStep({ bike }: { bike: Motorcycle }): ReactElement {
           form={form}
           name="mileageKm"
           label={t('mileage')}
-          hint={t('lastRecorded', { distance: format.distance(bike.mileageKm, bike.distanceUnit) })}
+          hint={lastRecorded(bike)}
           enterKeyHint="go"
           unit={bike.distanceUnit}
           recordedKm={bike.mileageKm}

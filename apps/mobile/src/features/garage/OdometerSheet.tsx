@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiForm } from '../../data/core/use-api-form';
 import { useUpdateOdometer } from '../../data/motorcycles';
-import { useFormat } from '../../i18n/use-format';
 import { toast } from '../../platform/toast';
 import { SubmitButton } from '../../ui/fields/Form';
 import { MileageField } from '../../ui/fields/NumberField';
 import { Sheet } from '../../ui/Sheet';
 import { useMileageCheck } from '../../widgets/use-mileage-check';
+import { useReadingWords } from '../../widgets/use-reading-words';
 
 /** Opens empty with the keyboard up, so that the number and Save are all it takes. */
 export function OdometerSheet({
@@ -18,7 +18,7 @@ export function OdometerSheet({
   bike: Motorcycle;
   onClose: () => void;
 }): ReactElement {
-  const { t } = useTranslation(['logbook', 'rider', 'common']);
+  const { t } = useTranslation(['logbook', 'common']);
   const check = useMileageCheck(bike);
   const form = useApiForm({
     schema: odometerSchema,
@@ -31,7 +31,7 @@ export function OdometerSheet({
       toast.success(t('odometer.updated'));
     },
   });
-  const distance = useFormat().distance(bike.mileageKm, bike.distanceUnit);
+  const { lastRecorded } = useReadingWords();
   return (
     <Sheet
       title={t('odometer.update')}
@@ -43,7 +43,7 @@ export function OdometerSheet({
         form={form}
         name="mileageKm"
         label={t('odometer.reading')}
-        hint={t('rider:lastRecorded', { distance })}
+        hint={lastRecorded(bike)}
         unit={bike.distanceUnit}
         recordedKm={bike.mileageKm}
         enterKeyHint="go"

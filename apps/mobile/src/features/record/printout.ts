@@ -35,7 +35,7 @@ export function recordPrintout(
     body: html`<p class="muted">${joined('Kickstand', t('record.title'), t('record.printed', { date: format.date(today) }))}</p>
       <h1>${bike.model}</h1>
       <p><span class="plate">${bike.plate}</span>
-        ${joined(bike.colour, bike.year?.toString(), distance(bike.mileageKm))}</p>
+        ${joined(bike.colour, bike.year?.toString(), bike.mileageKm > 0 && distance(bike.mileageKm))}</p>
       <table>
         <thead><tr>${headings.map((heading) => html`<th>${heading}</th>`)}</tr></thead>
         <tbody>${items.map(row)}</tbody>

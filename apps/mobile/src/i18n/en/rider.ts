@@ -14,6 +14,8 @@ export default {
   year: 'Year',
   mileage: 'Mileage',
   checkMileage: 'Is {{distance}} right?',
+  noMileage: 'No mileage yet',
+  noneRecorded: 'No mileage is recorded yet.',
   lastRecorded: 'The last recorded reading is {{distance}}.',
   mileageIsRight: 'Yes, it is right',
   latestServices: 'Latest services',

@@ -17,6 +17,8 @@ export default {
   year: 'Ano',
   mileage: 'Quilometragem',
   checkMileage: '{{distance}} está certo?',
+  noMileage: 'Sem quilometragem',
+  noneRecorded: 'Ainda não há quilometragem registrada.',
   lastRecorded: 'A última leitura registrada é {{distance}}.',
   mileageIsRight: 'Sim, está certo',
   latestServices: 'Últimos serviços',
