@@ -37,13 +37,15 @@ test('a Saturday at a four-lift unit', async ({ make, openAs, setNow }) => {
   const marta = await bookedOnline('Marta Reis', 'Monster', 'MR-93-MO', '16:00');
 
   await setNow('2027-03-13T08:30:00Z');
-  const counter = await openAs(staff, '/', { viewport: DESKTOP });
+  let counter = await openAs(staff, '/', { viewport: DESKTOP });
   const phone = await openAs(rita.rider, `/bookings/${rita.booking.id}`);
   const act = (action, plate) => button(counter, `${action}: ${plate}`).click();
   const closePane = () => button(counter, 'Close').click();
-  const skipTo = async (time, day = 13) => {
-    await setNow(`2027-03-${day}T${time}:00Z`);
-    await counter.reload();
+  // A reload would show the saved board first, and its cards could move in the middle of a click.
+  const skipTo = async (time, viewport = DESKTOP) => {
+    await counter.context().close();
+    await setNow(`2027-03-13T${time}:00Z`);
+    counter = await openAs(staff, '/', { viewport });
   };
 
   await test.step('a guest phones, and gets the last lift but not lunch', async () => {
@@ -163,8 +165,7 @@ test('a Saturday at a four-lift unit', async ({ make, openAs, setNow }) => {
   });
 
   await test.step('after lunch the rest is finished, on a phone at the lift', async () => {
-    await counter.setViewportSize(PHONE);
-    await skipTo('14:30');
+    await skipTo('14:30', PHONE);
     for (const plate of ['OP-12-PC', 'LT-65-CB', 'JG-30-VS']) {
       await act('Complete', plate);
       await finishWith(counter, 'Complete');
@@ -181,7 +182,8 @@ test('a Saturday at a four-lift unit', async ({ make, openAs, setNow }) => {
   await test.step('on Monday the job is carried over and completed', async () => {
     await counter.getByRole('tab', { name: 'Agenda' }).click();
     await counter.setViewportSize(DESKTOP);
-    await skipTo('10:00', 15);
+    await setNow('2027-03-15T10:00:00Z');
+    await counter.reload();
     await expect(card(lane(counter, 'Waiting'), 'RM-70-TE')).toContainText('Carried over');
     await expect(card(lane(counter, 'Arriving'), 'MR-93-MO')).toBeVisible();
     await act('Parts arrived', 'RM-70-TE');
